@@ -1,0 +1,128 @@
+const { readdirSync } = require("node:fs");
+
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig, globalIgnores } = require("eslint/config");
+const globals = require("globals");
+
+// A layer may import only the layers listed after it.
+const LAYERS = [
+  "app",
+  "screens",
+  "friends",
+  "games",
+  "engine",
+  "components",
+  "hooks",
+  "store",
+  "constants",
+];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `src/${upperLayer}`),
+}));
+
+const gameZones = readdirSync("src/games", { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => ({
+    target: `src/games/${name}`,
+    from: "src/games",
+    except: [`./${name}`, "./defineGame.js"],
+  }));
+
+const WORKLET_FILE = "Program:has(> ExpressionStatement[directive='worklet'])";
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist/", "**/.expo/", "ios/", "android/"]),
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: "error",
+      "no-shadow": "error",
+      "no-use-before-define": ["error", { variables: false }],
+      "prefer-const": "error",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", ["parent", "sibling", "index"]],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+      // These four parse React Native's Flow sources; Metro reports the same faults.
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["src/**"],
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            ...layerZones,
+            ...gameZones,
+            { target: "src", from: ["dev", "test", "e2e", "bench"] },
+            { target: "src/!(services)/**", from: "src/services" },
+            { target: "src/*.js", from: "src/services" },
+            { target: "src/games", from: "src/store" },
+          ],
+        },
+      ],
+      // Hermes on a phone has none of these.
+      "no-restricted-globals": [
+        "error",
+        "document",
+        "localStorage",
+        "navigator",
+        "window",
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: `${WORKLET_FILE} :function AssignmentPattern[right.type='Identifier']`,
+          message: "A worklet does not capture a default parameter's value.",
+        },
+        {
+          selector: `${WORKLET_FILE} > VariableDeclaration[kind!='const']`,
+          message: "A worklet receives a copy of a module-level variable.",
+        },
+        {
+          selector:
+            "CallExpression > MemberExpression > Identifier[name='toSorted']",
+          message: "Hermes has no Array.prototype.toSorted.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/games/**", "src/engine/**"],
+    rules: {
+      "no-restricted-imports": ["error", "expo-router", "react-redux"],
+      "no-restricted-properties": [
+        "error",
+        { object: "Math", property: "random" },
+        { object: "Date", property: "now" },
+      ],
+    },
+  },
+  {
+    // A worklet captures its closure at its definition, so order matters.
+    files: ["src/games/**/[a-z]*.js", "src/engine/**/[a-z]*.js"],
+    rules: { "no-use-before-define": "error" },
+  },
+  {
+    files: ["*.js", "**/*.config.js", "{bench,e2e,scripts,test}/**"],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ["test/**"], languageOptions: { globals: globals.jest } },
+  {
+    // Playwright fixtures receive a callback named use.
+    files: ["e2e/**"],
+    rules: { "react-hooks/rules-of-hooks": "off" },
+  },
+]);

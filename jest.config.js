@@ -1,0 +1,46 @@
+const SCREEN_TEST_PATTERN = "<rootDir>/test/**/*.screen.test.js";
+
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@shopify/flash-list",
+  "lottie-react-native",
+  "standard-navigation",
+  "immer",
+  "react-redux",
+  "@reduxjs",
+];
+
+const sharedConfig = {
+  roots: ["<rootDir>/src", "<rootDir>/test"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+  ],
+};
+
+const createScreenProject = (platform) => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [SCREEN_TEST_PATTERN],
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/setupScreenTests.js"],
+});
+
+module.exports = {
+  // A cold Babel transform of a lazy playfield exceeds the 5 s default.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "unit",
+      testMatch: ["<rootDir>/test/**/*.test.js", `!${SCREEN_TEST_PATTERN}`],
+      setupFilesAfterEnv: ["<rootDir>/test/support/setupUnitTests.js"],
+    },
+    createScreenProject("ios"),
+    createScreenProject("android"),
+  ],
+};
