@@ -121,8 +121,8 @@ module.exports = defineConfig([
   },
   { files: ["test/**"], languageOptions: { globals: globals.jest } },
   {
-    // Playwright fixtures receive a callback named use.
+    // Playwright fixtures destructure their dependencies and call `use`.
     files: ["e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "no-empty-pattern": "off", "react-hooks/rules-of-hooks": "off" },
   },
 ]);

@@ -1,5 +1,3 @@
-const SCREEN_TEST_PATTERN = "<rootDir>/test/**/*.screen.test.js";
-
 const UNTRANSPILED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -24,7 +22,7 @@ const createScreenProject = (platform) => ({
   ...sharedConfig,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: [SCREEN_TEST_PATTERN],
+  testMatch: ["<rootDir>/test/**/*.screen.test.js"],
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setupScreenTests.js"],
@@ -37,7 +35,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: "unit",
-      testMatch: ["<rootDir>/test/**/*.test.js", `!${SCREEN_TEST_PATTERN}`],
+      testMatch: ["<rootDir>/test/**/*.test.js"],
+      testPathIgnorePatterns: ["\\.screen\\.test\\.js$"],
       setupFilesAfterEnv: ["<rootDir>/test/support/setupUnitTests.js"],
     },
     createScreenProject("ios"),

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import Text from "../Text";
+
+export const STATUS_MESSAGE_HEIGHT = 40;
+
+/** Up to two lines that tell the player what to do; each change is announced. */
+const StatusMessage = ({ message, isEmphasized = false }) => {
+  const { isTablet } = useScreenSize();
+  const fontSize = (isEmphasized ? 20 : 16) + (isTablet ? 3 : 0);
+  useAnnouncement(message);
+  return (
+    <View style={styles.container}>
+      <Text
+        variant={isEmphasized ? "display" : "body"}
+        size={fontSize}
+        isSecondary={!isEmphasized}
+        isCentered
+      >
+        {message}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { justifyContent: "center", minHeight: STATUS_MESSAGE_HEIGHT },
+});
+
+export default StatusMessage;

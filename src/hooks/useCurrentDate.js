@@ -1,0 +1,21 @@
+import { startOfTomorrow } from "date-fns/startOfTomorrow";
+import { useEffect, useState } from "react";
+
+import { useAppStateChange } from "./useAppStateChange";
+import { formatLocalDate } from "../store/dates";
+
+const getCurrentDate = () => formatLocalDate(Date.now());
+
+/** Returns the local yyyy-MM-dd date, updated at midnight and on foreground. */
+export const useCurrentDate = () => {
+  const [currentDate, setCurrentDate] = useState(getCurrentDate);
+  useAppStateChange(() => setCurrentDate(getCurrentDate()));
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setCurrentDate(getCurrentDate()),
+      startOfTomorrow() - Date.now()
+    );
+    return () => clearTimeout(timeoutId);
+  }, [currentDate]);
+  return currentDate;
+};

@@ -1,0 +1,7 @@
+import { createContext, useContext } from "react";
+
+import { LIGHT_THEME } from "../constants/theme";
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export const useTheme = () => useContext(ThemeContext);

@@ -1,0 +1,5 @@
+export default {
+  title: "Connect Four",
+  rules: ["Take turns dropping discs.", "The first to line up four wins."],
+  help: [],
+};

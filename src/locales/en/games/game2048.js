@@ -1,0 +1,19 @@
+export default {
+  title: "2048",
+  rules: [
+    "Swipe to slide all the tiles.",
+    "Join matching numbers to reach 2048.",
+  ],
+  help: [
+    "Two equal tiles join into one, and you score its number.",
+    "Keep your biggest tile in a corner.",
+    "You get three undos a game.",
+    "Tap Finish to stop and keep your score.",
+  ],
+  prompt: "Swipe to join matching numbers",
+  nextGoal: "Next goal: make %{nextValue}",
+  pastGoal: "You made %{value}! Keep going!",
+  stuck: "No moves left",
+  undo: "Undo (%{remainingUndoCount})",
+  summary: "Your biggest tile was %{value}.",
+};

@@ -1,0 +1,1 @@
+export const createSeed = () => Math.floor(Math.random() * 2 ** 31);
