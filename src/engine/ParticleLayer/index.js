@@ -1,0 +1,59 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+} from "react-native-reanimated";
+
+import { COLORS } from "../../constants/colors";
+import { listIndexes } from "../grid";
+import { PARTICLE_COUNT } from "../particles";
+
+const PARTICLE_SIZE = 11;
+
+const Particle = ({ state, index, scale }) => {
+  // Reanimated skips the update when every value is identical, as in an idle particle.
+  const style = useAnimatedStyle(() => {
+    const { x, y, life, color } = state.get().particlePool.particles[index];
+    if (life === 0) {
+      return { opacity: 0 };
+    }
+    return {
+      opacity: 1,
+      backgroundColor: color,
+      transform: [
+        { translateX: x * scale },
+        { translateY: y * scale },
+        { scale: 0.3 + life },
+        { rotate: `${life * 3}rad` },
+      ],
+    };
+  });
+  return <Animated.View style={[styles.particle, style]} />;
+};
+
+/** Draws `state.particlePool` over its parent, at `scale` points a game unit. */
+const ParticleLayer = ({ state, scale }) =>
+  useReducedMotion() ? null : (
+    <View style={styles.layer}>
+      {listIndexes(PARTICLE_COUNT).map((index) => (
+        <Particle key={index} state={state} index={index} scale={scale} />
+      ))}
+    </View>
+  );
+
+const styles = StyleSheet.create({
+  layer: { inset: 0, pointerEvents: "none", position: "absolute" },
+  particle: {
+    borderColor: COLORS.outline,
+    borderRadius: 3,
+    borderWidth: 1.5,
+    height: PARTICLE_SIZE,
+    left: -PARTICLE_SIZE / 2,
+    position: "absolute",
+    top: -PARTICLE_SIZE / 2,
+    width: PARTICLE_SIZE,
+  },
+});
+
+export default memo(ParticleLayer);

@@ -1,0 +1,3 @@
+const Playfield = () => null;
+
+export default Playfield;

@@ -1,0 +1,108 @@
+import fc from "fast-check";
+
+import { getCellIndex } from "../../../src/engine/grid";
+import * as rules from "../../../src/games/Snake/game";
+import { findOutcome, runSteps } from "../../support/realTime";
+import { selectDirection } from "./autopilot";
+
+const MOVE_STEPS = rules.getMoveSteps(0);
+
+const getCell = (column, row) => getCellIndex(rules.GRID, column, row);
+
+const createState = (fields) => ({
+  ...rules.createInitialState({ seed: 1 }),
+  stepsSinceMove: 0,
+  ...fields,
+});
+
+const runMoves = (state, moveCount, commands) =>
+  runSteps(rules, state, moveCount * MOVE_STEPS, { commands });
+
+const playToEnd = (seed, onStep = () => {}) => {
+  const state = rules.createInitialState({ seed });
+  while (!state.isOver) {
+    state.stepsSinceMove = MOVE_STEPS;
+    rules.advanceState(state, { commands: [selectDirection(state)] });
+    onStep(state);
+  }
+  return state;
+};
+
+test("heading right, up then left within one tick makes both turns", () => {
+  const state = createState({
+    body: [getCell(5, 5), getCell(4, 5), getCell(3, 5)],
+  });
+  runMoves(state, 2, ["up", "left"]);
+  expect(state.body).toEqual([getCell(4, 4), getCell(5, 4), getCell(5, 5)]);
+});
+
+test("a reversal is ignored", () => {
+  expect(runMoves(createState(), 1, ["left"]).direction).toBe("right");
+});
+
+test("moving into the cell that the tail is leaving is safe", () => {
+  const state = createState({
+    body: [getCell(5, 5), getCell(4, 5), getCell(4, 6), getCell(5, 6)],
+  });
+  expect(runMoves(state, 1, ["down"]).isOver).toBe(false);
+});
+
+test("moving into the body loses", () => {
+  const state = createState({
+    body: [
+      getCell(5, 5),
+      getCell(4, 5),
+      getCell(4, 6),
+      getCell(5, 6),
+      getCell(6, 6),
+    ],
+  });
+  expect(findOutcome(runMoves(state, 1, ["down"])).result).toBe("lose");
+});
+
+test("moving into the wall loses", () => {
+  expect(findOutcome(runMoves(createState(), 5, ["up"])).result).toBe("lose");
+});
+
+test("a fruit scores 10 and adds a cell", () => {
+  const state = runMoves(createState({ fruitCell: getCell(4, 4) }), 1);
+  expect([state.score, state.body.length]).toEqual([10, 4]);
+});
+
+test("the fifth fruit brings a bonus fruit", () => {
+  const state = createState({ fruitCell: getCell(4, 4), fruitCount: 4 });
+  expect(runMoves(state, 1).bonusCell).not.toBe(-1);
+});
+
+test("the bonus fruit scores 50", () => {
+  const state = createState({ bonusCell: getCell(4, 4), bonusStepsLeft: 500 });
+  expect(runMoves(state, 1).score).toBe(50);
+});
+
+test("the bonus fruit disappears when its time is up", () => {
+  const state = createState({ bonusCell: getCell(0, 0), bonusStepsLeft: 3 });
+  expect(runSteps(rules, state, 3).bonusCell).toBe(-1);
+});
+
+test("speed rises to a cap", () => {
+  expect([0, 10, 32, 150].map(rules.getMoveSteps)).toEqual([29, 24, 13, 13]);
+});
+
+test("food never lands on the body", () => {
+  const isFoodOnBody = ({ body, fruitCell, bonusCell }) =>
+    body.includes(fruitCell) || body.includes(bonusCell);
+  fc.assert(
+    fc.property(fc.integer(), (seed) => {
+      let overlapCount = 0;
+      playToEnd(seed, (state) => {
+        overlapCount += Number(isFoodOnBody(state));
+      });
+      expect(overlapCount).toBe(0);
+    }),
+    { numRuns: 5 }
+  );
+});
+
+test("a full board is a win", () => {
+  expect(findOutcome(playToEnd(1)).result).toBe("win");
+});
