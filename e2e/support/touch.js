@@ -1,0 +1,41 @@
+const DRAG_STEP_COUNT = 6;
+
+/** Sends raw touches, with any number of fingers, through the DevTools `session`. */
+export const createTouch = (session) => {
+  const fingers = new Map();
+  const dispatchTouch = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+
+  const setFinger = (type, { x, y }, id) => {
+    fingers.set(id, { x, y, id });
+    return dispatchTouch(type, [...fingers.values()]);
+  };
+
+  const pressFinger = (point, id = 0) => setFinger("touchStart", point, id);
+  const moveFinger = (point, id = 0) => setFinger("touchMove", point, id);
+  const releaseFinger = (id = 0) => {
+    const finger = fingers.get(id);
+    fingers.delete(id);
+    return dispatchTouch("touchEnd", [finger]);
+  };
+
+  return {
+    pressFinger,
+    moveFinger,
+    releaseFinger,
+    tapPoint: async (point) => {
+      await pressFinger(point);
+      await releaseFinger();
+    },
+    dragFinger: async (from, to, stepCount = DRAG_STEP_COUNT) => {
+      await pressFinger(from);
+      for (let step = 1; step <= stepCount; step += 1) {
+        await moveFinger({
+          x: from.x + ((to.x - from.x) * step) / stepCount,
+          y: from.y + ((to.y - from.y) * step) / stepCount,
+        });
+      }
+      await releaseFinger();
+    },
+  };
+};

@@ -1,0 +1,58 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import Panel from "../../components/Panel";
+import PopIn from "../../components/PopIn";
+import Text from "../../components/Text";
+import { COLORS } from "../../constants/colors";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useFeedback } from "../../hooks/useFeedback";
+import { usePausableTimeout } from "../../hooks/usePausableTimeout";
+
+const START_COUNT = 3;
+const BEAT_MS = 700;
+const DIAMETER = 104;
+
+const Countdown = ({ onComplete }) => {
+  const playFeedback = useFeedback();
+  const [count, setCount] = useState(START_COUNT);
+  useAnnouncement(String(count));
+  useEffect(() => {
+    playFeedback("tick");
+  }, [count, playFeedback]);
+  usePausableTimeout(
+    () => (count > 1 ? setCount(count - 1) : onComplete()),
+    BEAT_MS,
+    { restartKey: count }
+  );
+  return (
+    <View testID="countdown" style={styles.layer}>
+      <PopIn key={count}>
+        <Panel color={COLORS.yellow} style={styles.disc}>
+          <Text variant="display" size={64} color={COLORS.textPrimary}>
+            {count}
+          </Text>
+        </Panel>
+      </PopIn>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: {
+    alignItems: "center",
+    inset: 0,
+    justifyContent: "center",
+    pointerEvents: "none",
+    position: "absolute",
+  },
+  disc: {
+    alignItems: "center",
+    borderRadius: DIAMETER / 2,
+    height: DIAMETER,
+    justifyContent: "center",
+    width: DIAMETER,
+  },
+});
+
+export default Countdown;

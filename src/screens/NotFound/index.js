@@ -1,0 +1,5 @@
+import Problem from "../Problem";
+
+const NotFound = () => <Problem kind="notFound" />;
+
+export default NotFound;

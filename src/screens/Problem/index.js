@@ -1,0 +1,43 @@
+import Button from "../../components/Button";
+import EmblemCard from "../../components/EmblemCard";
+import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import { COLORS } from "../../constants/colors";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { formatMessage } from "../../i18n";
+import { navigateHome } from "../navigation";
+
+const EXPRESSIONS = {
+  notFound: "curious",
+  unknownGame: "curious",
+  lockedLevel: "sleepy",
+  gameError: "dizzy",
+};
+
+const Problem = ({ kind, onNewGame }) => {
+  const title = formatMessage(`problems.${kind}.title`);
+  useAnnouncement(title);
+  return (
+    <Screen color={COLORS.purple}>
+      <EmblemCard title={title} expression={EXPRESSIONS[kind]}>
+        <Text size={17} isSecondary isCentered>
+          {formatMessage(`problems.${kind}.message`)}
+        </Text>
+        {onNewGame && (
+          <Button
+            label={formatMessage("problems.newGame")}
+            color={COLORS.yellow}
+            onPress={onNewGame}
+          />
+        )}
+        <Button
+          label={formatMessage("common.home")}
+          color={onNewGame ? COLORS.blue : COLORS.yellow}
+          onPress={navigateHome}
+        />
+      </EmblemCard>
+    </Screen>
+  );
+};
+
+export default Problem;
