@@ -1,0 +1,86 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { COLORS } from "../../constants/colors";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { useTheme } from "../../hooks/useTheme";
+import CatFace, { CAT_FACE_VIEW_BOX } from "../CatFace";
+import PopIn from "../PopIn";
+import Text from "../Text";
+
+const BORDER_WIDTH = 2.5;
+// Each size fits three lines, which is about 110 characters.
+const SIZES = {
+  compact: { height: 54, faceSize: 36, fontSize: 13, lineHeight: 15 },
+  regular: { height: 68, faceSize: 52, fontSize: 15, lineHeight: 18 },
+  tablet: { height: 92, faceSize: 64, fontSize: 18, lineHeight: 21 },
+};
+
+const useCoachSize = () => {
+  const { isTablet, isCompact } = useScreenSize();
+  if (isTablet) {
+    return SIZES.tablet;
+  }
+  return isCompact ? SIZES.compact : SIZES.regular;
+};
+
+/** Returns the height of CoachMessage on this screen, for `headerHeight`. */
+export const useCoachMessageHeight = () => useCoachSize().height;
+
+/**
+ * The mascot says `message`, one sentence, and each change is announced. Without
+ * a message it draws nothing. `isHighlighted` tints the card, for a hint.
+ */
+const CoachMessage = ({ message, expression, isHighlighted = false }) => {
+  const theme = useTheme();
+  const { height, faceSize, fontSize, lineHeight } = useCoachSize();
+  useAnnouncement(message);
+  if (!message) {
+    return null;
+  }
+  const color = isHighlighted ? theme.getTint(COLORS.yellow) : theme.card;
+  return (
+    <View testID="coach-message" style={styles.row}>
+      <Svg width={faceSize} height={faceSize} viewBox={CAT_FACE_VIEW_BOX}>
+        <CatFace expression={expression} />
+      </Svg>
+      <PopIn key={message} fromScale={0.92} style={styles.bubble}>
+        <View
+          style={[styles.card, { backgroundColor: color, minHeight: height }]}
+        >
+          <Text size={fontSize} isCentered style={{ lineHeight }}>
+            {message}
+          </Text>
+        </View>
+        <Svg width={12} height={18} style={styles.tail}>
+          <Path d="M12 2H9L2 9l7 7h3z" fill={color} />
+          <Path
+            d="M8.75 2L2 9l6.75 7"
+            fill="none"
+            stroke={COLORS.outline}
+            strokeWidth={BORDER_WIDTH}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </PopIn>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { alignItems: "center", flexDirection: "row" },
+  bubble: { flex: 1, justifyContent: "center", paddingLeft: 7.5 },
+  card: {
+    borderColor: COLORS.outline,
+    borderRadius: 16,
+    borderWidth: BORDER_WIDTH,
+    justifyContent: "center",
+    paddingHorizontal: 7,
+  },
+  tail: { left: 0, position: "absolute" },
+});
+
+export default memo(CoachMessage);
