@@ -162,7 +162,7 @@ export default {
     label: "Player name",
     placeholder: "Your name",
     rule: "Use 2 to 16 letters, numbers or spaces.",
-    invalid: "That name won't fit. Use 2 to 16 letters, numbers or spaces.",
+    invalid: "That name won't work. Use 2 to 16 letters, numbers or spaces.",
     save: "Save",
   },
 };
