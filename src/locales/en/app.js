@@ -20,6 +20,9 @@ export default {
   },
   directions: { up: "Up", down: "Down", left: "Left", right: "Right" },
   weekdayInitials: ["S", "M", "T", "W", "T", "F", "S"],
+  monthAbbreviations: "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(
+    " "
+  ),
   scoreUnits: {
     points: "%{value}",
     milliseconds: "%{value} ms",
@@ -121,6 +124,22 @@ export default {
     playAgain: "Play again",
     nextLevel: "Next level",
   },
+  progress: {
+    title: "Progress",
+    days: "Days played",
+    currentStreak: "Current streak",
+    longestStreak: "Longest streak",
+    dayPlayed: "%{date}, played",
+    dayMissed: "%{date}, not played",
+    date: "%{day} %{month} %{year}",
+    levels: "Levels",
+    levelFraction: "%{completedCount}/%{levelCount}",
+    bests: "Best scores",
+    levelAndDate: "Level %{level} · %{date}",
+    emptyTitle: "No scores yet",
+    emptyMessage: "Finish a game to set a best score and start your streak.",
+    findGame: "Find a game",
+  },
   problems: {
     notFound: {
       title: "Nothing here",
@@ -156,6 +175,9 @@ export default {
     privacy:
       "No accounts, ads or tracking. Your scores and settings stay on this device. In friends mode your name, a random player ID and your moves go straight to your friend's phone, and nearby phones can see your name while you host.",
     licenses: "Licences",
+    licensesIntro:
+      "Pocket Arcade is made with these fonts, word lists and libraries. Thank you!",
+    libraries: "Open-source libraries",
     version: "Version %{version}",
   },
   playerName: {

@@ -67,7 +67,7 @@ const SessionView = ({ game, session, Playfield, onRestart }) => {
   return (
     <Screen color={game.color} overlay={pauseMenu}>
       <FontScalingContext value={false}>
-        <View style={styles.content}>
+        <View testID="game-play" style={styles.content}>
           <ScoreBar
             game={game}
             session={session}
