@@ -1,13 +1,15 @@
 import { mkdir, writeFile } from "node:fs/promises";
 
+import { expect } from "@playwright/test";
 import sharp from "sharp";
 
+import { listViolations, scaleFonts } from "./accessibility";
 import { DEVICES } from "./devices";
+import { MAX_FONT_SCALE } from "../../src/constants/theme";
 
 const OUTPUT_DIRECTORY = "screenshots";
 const SHEET_GAP = 10;
 const SHEET_ROW_HEIGHT = 640;
-const COLOR_SCHEMES = ["light", "dark"];
 
 /** Saves one picture with a row for each colour scheme and a column for each device. */
 const saveContactSheet = async (name, rows) => {
@@ -23,7 +25,7 @@ const saveContactSheet = async (name, rows) => {
       tiles.push({ input: data, left, top });
       left += info.width + SHEET_GAP;
     }
-    sheetWidth = left;
+    sheetWidth = Math.max(sheetWidth, left);
   }
   const height = SHEET_GAP + rows.length * (SHEET_ROW_HEIGHT + SHEET_GAP);
   await sharp({
@@ -33,24 +35,48 @@ const saveContactSheet = async (name, rows) => {
     .toFile(`${OUTPUT_DIRECTORY}/sheets/${name}.png`);
 };
 
-/** Saves the current screen on every device, light and dark, and its contact sheet. */
+const saveImage = async (fileName, image) => {
+  await writeFile(`${OUTPUT_DIRECTORY}/${fileName}.png`, image);
+  return image;
+};
+
+const captureLargeText = async (app) => {
+  await scaleFonts(app, MAX_FONT_SCALE);
+  const image = await app.page.screenshot();
+  await scaleFonts(app, 1 / MAX_FONT_SCALE);
+  return image;
+};
+
+/**
+ * Saves the current screen on every device, light and dark, and audits it with
+ * axe. The contact sheet ends with a greyscale picture and one at 130% font scale.
+ */
 export const saveScreenshots = async (app, name) => {
   await mkdir(`${OUTPUT_DIRECTORY}/sheets`, { recursive: true });
-  const rows = COLOR_SCHEMES.map(() => []);
+  const rows = { light: [], dark: [] };
+  let largeTextImage;
   for (const deviceName of Object.keys(DEVICES)) {
     await app.setDevice(deviceName);
-    for (const [rowIndex, colorScheme] of COLOR_SCHEMES.entries()) {
+    for (const colorScheme of Object.keys(rows)) {
       await app.page.emulateMedia({ colorScheme });
       await app.waitForRender();
       const image = await app.page.screenshot();
-      await writeFile(
-        `${OUTPUT_DIRECTORY}/${name}-${deviceName}-${colorScheme}.png`,
-        image
+      rows[colorScheme].push(
+        await saveImage(`${name}-${deviceName}-${colorScheme}`, image)
       );
-      rows[rowIndex].push(image);
+      if (deviceName === "phone") {
+        expect
+          .soft(await listViolations(app), `axe: ${name}, ${colorScheme}`)
+          .toEqual([]);
+      }
     }
+    largeTextImage ??= await captureLargeText(app);
   }
   await app.page.emulateMedia({ colorScheme: "light" });
   await app.setDevice("phone");
-  await saveContactSheet(name, rows);
+  const greyscaleImage = await sharp(rows.light[1]).greyscale().toBuffer();
+  await saveContactSheet(name, [
+    [...rows.light, await saveImage(`${name}-greyscale`, greyscaleImage)],
+    [...rows.dark, await saveImage(`${name}-large-text`, largeTextImage)],
+  ]);
 };
