@@ -1,0 +1,161 @@
+import { useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+
+import RoundStatus from "./RoundStatus";
+import PlayerBadges, {
+  PLAYER_BADGES_HEIGHT,
+  PLAYER_EMBLEM_SIZE,
+} from "../../components/PlayerBadges";
+import PopIn from "../../components/PopIn";
+import { useFeedback } from "../../hooks/useFeedback";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { useShake } from "../../hooks/useShake";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { formatMessage } from "../../i18n";
+import { getPlayfieldLayout } from "../layout";
+import PlayfieldLayout from "../PlayfieldLayout";
+
+const ACTION_GAP = 10;
+const NO_CELLS = [];
+
+const getControlHeights = ({ isCompact, isTablet }) => {
+  if (isTablet) {
+    return { statusHeight: 96, actionHeight: 60 };
+  }
+  return isCompact
+    ? { statusHeight: 46, actionHeight: 46 }
+    : { statusHeight: 76, actionHeight: 52 };
+};
+
+const getCaption = (winCount, turnCaption) =>
+  turnCaption ?? formatMessage("common.winCount", { count: winCount });
+
+/**
+ * Shows one position of a line game, for solo, two-player and friends play.
+ *
+ * - `boardKit` is the game's boardKit.js.
+ * - `players` lists `{ number, name, winCount }` in display order.
+ * - `status` is `{ message, expression }`.
+ * - `actions` fills a row of buttons; without it the board takes that room.
+ * - `overlay` is drawn with its origin at the centre of the last move.
+ *
+ * `onMove(move)` is called only with a legal move, and only while `canMove`.
+ */
+const LineGameView = ({
+  boardKit,
+  size,
+  board,
+  lastCell,
+  outcome,
+  roundNumber,
+  turnNumber,
+  turnCaption,
+  canMove,
+  players,
+  status,
+  actions,
+  overlay,
+  onMove,
+}) => {
+  const { Board, Piece, rules, aspectRatio, moveFeedback } = boardKit;
+  const playFeedback = useFeedback();
+  const { shakeStyle, startShake } = useShake();
+  const { statusHeight, actionHeight } = getControlHeights(useScreenSize());
+  const layout = getPlayfieldLayout(size, {
+    aspectRatio,
+    headerHeight: PLAYER_BADGES_HEIGHT,
+    controlsHeight: statusHeight + (actions ? ACTION_GAP + actionHeight : 0),
+  });
+
+  const soundedCellRef = useRef(lastCell);
+  useEffect(() => {
+    if (lastCell !== null && lastCell !== soundedCellRef.current) {
+      playFeedback(moveFeedback);
+    }
+    soundedCellRef.current = lastCell;
+  }, [lastCell, moveFeedback, playFeedback]);
+
+  const handleMove = useStableCallback((move) => {
+    if (!canMove) {
+      return;
+    }
+    if (rules.listLegalMoves(board).includes(move)) {
+      onMove(move);
+    } else {
+      playFeedback("invalid");
+      startShake();
+    }
+  });
+
+  const raisedNumber = outcome ? outcome.winnerNumber : turnNumber;
+  const header = (
+    <PlayerBadges
+      activeIndex={players.findIndex(({ number }) => number === raisedNumber)}
+      players={players.map(({ number, name, winCount }) => ({
+        name,
+        caption: getCaption(
+          winCount,
+          !outcome && number === turnNumber ? turnCaption : null
+        ),
+        emblem: (
+          <View role="img" aria-label={boardKit.getPieceName(number)}>
+            <Piece playerNumber={number} size={PLAYER_EMBLEM_SIZE} />
+          </View>
+        ),
+      }))}
+    />
+  );
+
+  const controls = (
+    <View style={styles.controls}>
+      <RoundStatus
+        {...status}
+        height={statusHeight}
+        moveDescription={
+          lastCell === null ? null : boardKit.describeMove(board, lastCell)
+        }
+      />
+      {actions && (
+        <View style={[styles.actions, { height: actionHeight }]}>
+          {actions}
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <PlayfieldLayout layout={layout} header={header} controls={controls}>
+      <Animated.View style={[styles.board, shakeStyle]}>
+        <PopIn key={roundNumber} fromScale={0.92} style={styles.board}>
+          <Board
+            board={board}
+            lastCell={lastCell}
+            winningCells={outcome?.winningCells ?? NO_CELLS}
+            turnNumber={turnNumber}
+            canMove={canMove}
+            width={layout.boardWidth}
+            onMove={handleMove}
+          />
+        </PopIn>
+      </Animated.View>
+      <View
+        style={[
+          styles.overlay,
+          boardKit.getCellCenter(lastCell ?? 0, layout.boardWidth),
+        ]}
+      >
+        {overlay}
+      </View>
+    </PlayfieldLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  board: { flex: 1 },
+  overlay: { pointerEvents: "none", position: "absolute" },
+  controls: { gap: ACTION_GAP },
+  actions: { flexDirection: "row", gap: 12 },
+});
+
+export default LineGameView;
