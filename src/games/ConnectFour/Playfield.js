@@ -1,3 +1,9 @@
-const Playfield = () => null;
+import { BOARD_KIT } from "./boardKit";
+import { DEFINITION } from "./game";
+import LineGamePlayfield from "../../engine/LineGamePlayfield";
+
+const Playfield = (props) => (
+  <LineGamePlayfield definition={DEFINITION} boardKit={BOARD_KIT} {...props} />
+);
 
 export default Playfield;

@@ -1,0 +1,117 @@
+import { StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
+
+import Columns from "./Columns";
+import { DiscPaths } from "./Disc";
+import FallingDisc, { getFallDurationMs } from "./FallingDisc";
+import { FrameBack, FrameFace } from "./Frame";
+import { CELL_SIZE, getCellPoint, VIEW_BOX, VIEW_WIDTH } from "./geometry";
+import Icon from "../../components/Icon";
+import PopIn from "../../components/PopIn";
+import { COLORS } from "../../constants/colors";
+
+const PLAYER_NUMBERS = [1, 2];
+const WINNING_MARKER_INTERVAL_MS = 90;
+
+/** A ring round the disc at `cell`; a winning disc also gets a star. */
+const Marker = ({ cell, isWinning, delayMs, scale }) => {
+  const { x, y } = getCellPoint(cell);
+  const size = (CELL_SIZE - 1) * scale;
+  return (
+    <PopIn
+      fromScale={0}
+      delayMs={delayMs}
+      style={[
+        styles.marker,
+        {
+          borderRadius: size / 2,
+          borderWidth: (isWinning ? 5 : 3) * scale,
+          height: size,
+          left: x * scale - size / 2,
+          top: y * scale - size / 2,
+          width: size,
+        },
+      ]}
+    >
+      {isWinning && <Icon name="star" size={size * 0.66} />}
+    </PopIn>
+  );
+};
+
+const Board = ({
+  board,
+  lastCell,
+  winningCells,
+  turnNumber,
+  canMove,
+  width,
+  onMove,
+}) => {
+  const scale = width / VIEW_WIDTH;
+  const hasLastMove = lastCell !== null;
+  const landingDelayMs = hasLastMove ? getFallDurationMs(lastCell) : 0;
+  const hasWinner = winningCells.length > 0;
+  const markedCells = hasWinner || !hasLastMove ? winningCells : [lastCell];
+
+  const listRestingPoints = (playerNumber) =>
+    board.flatMap((value, cell) =>
+      value === playerNumber && cell !== lastCell ? [getCellPoint(cell)] : []
+    );
+
+  return (
+    <View style={styles.board}>
+      <View style={styles.layer}>
+        <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+          <FrameBack />
+          {PLAYER_NUMBERS.map((playerNumber) => (
+            <DiscPaths
+              key={playerNumber}
+              playerNumber={playerNumber}
+              points={listRestingPoints(playerNumber)}
+            />
+          ))}
+        </Svg>
+        {hasLastMove && (
+          <FallingDisc
+            key={lastCell}
+            cell={lastCell}
+            playerNumber={board[lastCell]}
+            scale={scale}
+          />
+        )}
+      </View>
+      <View style={styles.layer}>
+        <FrameFace />
+        {markedCells.map((cell, index) => (
+          <Marker
+            key={`${lastCell}-${cell}`}
+            cell={cell}
+            isWinning={hasWinner}
+            delayMs={landingDelayMs + index * WINNING_MARKER_INTERVAL_MS}
+            scale={scale}
+          />
+        ))}
+      </View>
+      <Columns
+        board={board}
+        turnNumber={turnNumber}
+        canMove={canMove}
+        scale={scale}
+        onMove={onMove}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  board: { flex: 1 },
+  layer: { inset: 0, pointerEvents: "none", position: "absolute" },
+  marker: {
+    alignItems: "center",
+    borderColor: COLORS.white,
+    justifyContent: "center",
+    position: "absolute",
+  },
+});
+
+export default Board;

@@ -1,0 +1,18 @@
+import Board from "./Board";
+import Disc from "./Disc";
+import { getCellCenter, VIEW_HEIGHT, VIEW_WIDTH } from "./geometry";
+import { describeMove, getPieceName } from "./labels";
+import * as rules from "./rules";
+
+/** What LineGameView needs to show this game. */
+export const BOARD_KIT = {
+  rules,
+  Board,
+  Piece: Disc,
+  aspectRatio: VIEW_WIDTH / VIEW_HEIGHT,
+  moveFeedback: "drop",
+  messageScope: "games.connect4",
+  getCellCenter,
+  getPieceName,
+  describeMove,
+};
