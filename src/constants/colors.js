@@ -17,7 +17,7 @@ export const COLORS = {
   emerald: "#3FB58A",
   brown: "#B5835F",
   gray: "#BDB7D3",
-  scrim: "#241F3AB3",
+  scrim: "#2E2756DB",
 };
 
 /** The colours of player 1 and player 2. */

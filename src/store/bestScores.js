@@ -1,4 +1,4 @@
-import { createReducer } from "@reduxjs/toolkit";
+import { createReducer, createSelector } from "@reduxjs/toolkit";
 
 import { scoresReset, sessionRecorded } from "./actions";
 
@@ -25,10 +25,13 @@ export const selectBestScore = (state, gameId, level) =>
   findBestScore(state.bestScores, gameId, level);
 
 /** Selects a game's only best, or that of its highest level that has one. */
-export const selectLatestBestScore = (state, gameId) =>
-  state.bestScores
-    .filter((best) => best.gameId === gameId)
-    .sort((first, second) => second.level - first.level)[0];
+export const selectLatestBestScore = createSelector(
+  [(state) => state.bestScores, (_, gameId) => gameId],
+  (bestScores, gameId) =>
+    bestScores
+      .filter((best) => best.gameId === gameId)
+      .sort((first, second) => second.level - first.level)[0]
+);
 
 export default createReducer(INITIAL_BEST_SCORES, (builder) =>
   builder

@@ -16,6 +16,7 @@ import GameSummary from "./GameSummary";
 import LevelPicker from "./LevelPicker";
 import OpponentPicker from "./OpponentPicker";
 import StartButtons from "./StartButtons";
+import Tips from "./Tips";
 
 const GameSetup = ({ game }) => {
   const dispatch = useDispatch();
@@ -74,6 +75,7 @@ const GameSetup = ({ game }) => {
                 onSelect={setPickedLevel}
               />
             )}
+            {!game.hasLevels && !game.hasDifficulty && <Tips game={game} />}
             <OpponentPicker
               game={game}
               mode={mode}

@@ -1,11 +1,8 @@
-import { StyleSheet, View } from "react-native";
-
 import Button from "../../components/Button";
 import Dialog from "../../components/Dialog";
-import Icon from "../../components/Icon";
-import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
+import TipList from "../TipList";
 
 const HelpDialog = ({ game, onClose }) => (
   <Dialog
@@ -15,16 +12,7 @@ const HelpDialog = ({ game, onClose }) => (
     emblemColor={game.color}
     onDismiss={onClose}
   >
-    <View style={styles.tips}>
-      {formatMessage(`games.${game.id}.help`).map((tip) => (
-        <View key={tip} style={styles.tip}>
-          <Icon name="star" size={18} />
-          <Text size={15} style={styles.tipText}>
-            {tip}
-          </Text>
-        </View>
-      ))}
-    </View>
+    <TipList game={game} />
     <Button
       label={formatMessage("play.closeHelp")}
       color={COLORS.yellow}
@@ -32,11 +20,5 @@ const HelpDialog = ({ game, onClose }) => (
     />
   </Dialog>
 );
-
-const styles = StyleSheet.create({
-  tips: { gap: 8 },
-  tip: { flexDirection: "row", gap: 8 },
-  tipText: { flex: 1 },
-});
 
 export default HelpDialog;

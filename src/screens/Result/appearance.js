@@ -48,7 +48,7 @@ const getRemark = (game, lastResult) => {
       difference: formatScore(game.scoreUnit, difference),
     });
   }
-  return isNewBest && formatMessage("result.firstScore");
+  return isNewBest && session.score > 0 && formatMessage("result.firstScore");
 };
 
 export const getSubtitle = (game, lastResult) => {
