@@ -39,3 +39,11 @@ test.each(Object.entries(en.games))(
     expect([rules.length, help.length > 0]).toEqual([2, true]);
   }
 );
+
+test("every game has a moves file for the random-input test and the benchmark", () => {
+  expect(readdirSync("e2e/moves").sort()).toEqual(
+    Object.keys(en.games)
+      .map((gameId) => `${gameId}.js`)
+      .sort()
+  );
+});

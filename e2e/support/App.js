@@ -31,6 +31,14 @@ export class App {
     if (hasFakeClock) {
       await this.page.clock.install();
     }
+    await this.seedStorage(records);
+    this.query = new URLSearchParams({ seed: 1, mute: "", ...parameters });
+    await this.launch(path, hasFakeClock);
+    this.query.delete("scenario");
+  }
+
+  /** Replaces the stored data, from a page of the same origin that does not run the app. */
+  async seedStorage(records) {
     await this.page.goto(`${this.baseUrl}/metadata.json`);
     await this.page.evaluate((entries) => {
       localStorage.clear();
@@ -38,9 +46,6 @@ export class App {
         localStorage.setItem(key, JSON.stringify(value))
       );
     }, Object.entries(records));
-    this.query = new URLSearchParams({ seed: 1, mute: "", ...parameters });
-    await this.launch(path, hasFakeClock);
-    this.query.delete("scenario");
   }
 
   async launch(path, hasFakeClock) {
