@@ -1,0 +1,69 @@
+import { StyleSheet, View } from "react-native";
+import { Circle } from "react-native-svg";
+
+import { Ball } from "./drawings";
+import { BALLS_PER_GAME } from "./game";
+import { Drawing } from "./Sprite";
+import Panel from "../../components/Panel";
+import PopIn from "../../components/PopIn";
+import Text from "../../components/Text";
+import { COLORS } from "../../constants/colors";
+import { listIndexes } from "../../engine/grid";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { formatMessage } from "../../i18n";
+
+/** The message line and the balls that are left, in a panel `height` points high. */
+const Display = ({ status, height }) => {
+  const { messageName, ballNumber, multiplier } = status;
+  const message = formatMessage(`games.pinball.messages.${messageName}`, {
+    multiplier,
+  });
+  const ballsLeft =
+    messageName === "gameOver" ? 0 : BALLS_PER_GAME + 1 - ballNumber;
+  const ballLabel = formatMessage("games.pinball.ballNumber", {
+    ballNumber,
+    ballCount: BALLS_PER_GAME,
+  });
+  useAnnouncement(ballLabel);
+  useAnnouncement(message);
+  return (
+    <Panel color={COLORS.outline} style={[styles.panel, { height }]}>
+      <PopIn key={message} fromScale={0.8} style={styles.message}>
+        <Text
+          variant="display"
+          size={Math.round(height * 0.38)}
+          color={COLORS.yellow}
+          isCentered
+          numberOfLines={2}
+        >
+          {message}
+        </Text>
+      </PopIn>
+      <View accessible role="img" aria-label={ballLabel} style={styles.balls}>
+        {listIndexes(BALLS_PER_GAME).map((index) => (
+          <Drawing key={index} radius={6} size={height * 0.38}>
+            {index < ballsLeft ? (
+              <Ball />
+            ) : (
+              <Circle r={4} stroke={COLORS.gray} strokeWidth={1} />
+            )}
+          </Drawing>
+        ))}
+      </View>
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    alignItems: "center",
+    borderRadius: 14,
+    flexDirection: "row",
+    gap: 4,
+    paddingHorizontal: 6,
+  },
+  message: { flex: 1 },
+  balls: { flexDirection: "row" },
+});
+
+export default Display;
