@@ -1,3 +1,201 @@
-const Playfield = () => null;
+import { useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+
+import Board from "./Board";
+import {
+  advanceHint,
+  findLessonHint,
+  getHintAdvice,
+  getHintMarks,
+  getPromptAdvice,
+  getRefusalAdvice,
+} from "./coach";
+import Controls from "./Controls";
+import { createGame, listDigTargets } from "./game";
+import {
+  countCellsWithStatus,
+  FLAGGED,
+  listCells,
+  MINE,
+  OPEN,
+} from "./minefield";
+import { findHint } from "./solver";
+import CoachMessage, {
+  useCoachMessageHeight,
+} from "../../components/CoachMessage";
+import FloatingLabels from "../../components/FloatingLabels";
+import { HINT_PENALTY_MS } from "../../constants/games";
+import { getPlayfieldLayout } from "../../engine/layout";
+import PlayfieldLayout from "../../engine/PlayfieldLayout";
+import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
+import { useFeedback } from "../../hooks/useFeedback";
+import { useScreenSize } from "../../hooks/useScreenSize";
+import { useShake } from "../../hooks/useShake";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { formatMessage } from "../../i18n";
+
+const CONTROLS_HEIGHTS = { compact: 48, regular: 56, tablet: 68 };
+const MIN_LARGE_OPENING_SIZE = 6;
+
+const formatAdvice = ({ key, values }) =>
+  formatMessage(`games.minesweeper.${key}`, values);
+
+const getLessonAdvice = (board, hint) => ({
+  key:
+    hint.kind.endsWith("Safe") || hint.kind === "counter"
+      ? "lessons.dig"
+      : "lessons.flag",
+  values: { reason: formatAdvice(getHintAdvice(board, hint)) },
+  expression: "curious",
+});
+
+const getDigFeedback = (openedCount, result) => {
+  if (result === "lose") {
+    return "explosion";
+  }
+  return openedCount >= MIN_LARGE_OPENING_SIZE ? "clear" : "pop";
+};
+
+const Playfield = (props) => {
+  const { G, ctx, moves, getState } = useTurnBasedGame(createGame, props);
+  const playFeedback = useFeedback();
+  const { isTablet, isCompact } = useScreenSize();
+  const { shakeStyle, startShake } = useShake();
+  const labelsRef = useRef(null);
+  const [tool, setTool] = useState("dig");
+  const [hint, setHint] = useState(null);
+  const [refusal, setRefusal] = useState(null);
+  const [lastDig, setLastDig] = useState(null);
+
+  const phoneClass = isCompact ? "compact" : "regular";
+  const layout = getPlayfieldLayout(props.size, {
+    aspectRatio: G.columnCount / G.rowCount,
+    headerHeight: useCoachMessageHeight(),
+    controlsHeight: CONTROLS_HEIGHTS[isTablet ? "tablet" : phoneClass],
+  });
+  const { level } = props.options;
+  const result = ctx.gameover?.result;
+
+  const digCell = (board, cell) => {
+    if (listDigTargets(board, cell).length === 0) {
+      const advice = getRefusalAdvice(board, cell);
+      setRefusal(advice);
+      if (advice) {
+        playFeedback("invalid");
+      }
+      return;
+    }
+    const next = moves.dig(cell);
+    const openedCells = listCells(board).filter(
+      (openedCell) =>
+        next.G.statuses[openedCell] !== board.statuses[openedCell] &&
+        next.G.values[openedCell] !== MINE
+    );
+    const nextResult = next.ctx.gameover?.result;
+    setLastDig({ moveCount: next.G.moveCount, cell, openedCells });
+    playFeedback(getDigFeedback(openedCells.length, nextResult));
+    if (nextResult === "lose") {
+      startShake();
+    }
+  };
+
+  const applyTool = (toolName, cell) => {
+    const previous = getState();
+    if (props.isPaused || previous.ctx.gameover) {
+      return;
+    }
+    setRefusal(null);
+    const status = previous.G.statuses[cell];
+    if (toolName === "dig" || status === OPEN) {
+      digCell(previous.G, cell);
+    } else {
+      moves.toggleFlag(cell);
+      playFeedback(status === FLAGGED ? "undo" : "drop");
+    }
+    const board = getState().G;
+    if (board !== previous.G) {
+      setHint((previousHint) =>
+        previousHint ? advanceHint(previousHint, previous.G, board, cell) : null
+      );
+    }
+  };
+
+  const handleTap = useStableCallback((cell) => applyTool(tool, cell));
+  const handleHold = useStableCallback((cell) => applyTool("flag", cell));
+
+  const selectTool = useStableCallback((toolName) => {
+    playFeedback("tap");
+    setRefusal(null);
+    setTool(toolName);
+  });
+
+  const showHint = useStableCallback(() => {
+    setRefusal(null);
+    setHint(findHint(G));
+    props.onTimePenalty(HINT_PENALTY_MS);
+    labelsRef.current.showLabel({
+      x: layout.boardWidth - 40,
+      y: layout.boardHeight,
+      text: formatMessage("puzzles.hintPenalty"),
+    });
+  });
+
+  const lessonHint = result ? null : findLessonHint(G, level);
+  const shownHint = result ? null : (hint ?? lessonHint);
+  const getAdvice = () => {
+    if (!shownHint) {
+      return getPromptAdvice(G, { level, tool, result });
+    }
+    return lessonHint && tool === "dig"
+      ? getLessonAdvice(G, shownHint)
+      : getHintAdvice(G, shownHint);
+  };
+  const advice = refusal ?? getAdvice();
+
+  return (
+    <PlayfieldLayout
+      layout={layout}
+      header={
+        <CoachMessage
+          message={formatAdvice(advice)}
+          expression={advice.expression}
+          isHighlighted={Boolean(shownHint)}
+        />
+      }
+      controls={
+        <Controls
+          height={layout.controlsHeight}
+          remainingMineCount={
+            result === "win"
+              ? 0
+              : G.mineCount - countCellsWithStatus(G, FLAGGED)
+          }
+          tool={tool}
+          isHintDisabled={Boolean(!G.values || shownHint || result)}
+          onSelectTool={selectTool}
+          onHint={showHint}
+        />
+      }
+    >
+      <Animated.View style={[styles.board, shakeStyle]}>
+        <Board
+          board={G}
+          result={result}
+          marks={shownHint ? getHintMarks(shownHint) : {}}
+          lastDig={lastDig}
+          layout={layout}
+          onTap={handleTap}
+          onHold={handleHold}
+        />
+      </Animated.View>
+      <FloatingLabels ref={labelsRef} />
+    </PlayfieldLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  board: { alignItems: "center", flex: 1, justifyContent: "center" },
+});
 
 export default Playfield;

@@ -1,5 +1,7 @@
 import { INVALID_MOVE } from "boardgame.io/core";
 
+import { generateValues } from "./generator";
+import { LEVELS } from "./levels";
 import {
   COVERED,
   FLAGGED,
@@ -10,9 +12,7 @@ import {
   listNeighborsWithStatus,
   OPEN,
   openCells,
-} from "./board";
-import { generateValues } from "./generator";
-import { LEVELS } from "./levels";
+} from "./minefield";
 
 const WIN_RESULT_DELAY_MS = 1800;
 const LOSS_RESULT_DELAY_MS = 2800;

@@ -4,7 +4,7 @@ import {
   getNeighborTable,
   listCells,
   openCells,
-} from "./board";
+} from "./minefield";
 import { isSolvable } from "./solver";
 import { createGenerator, shuffleItems } from "../../engine/random";
 

@@ -80,3 +80,25 @@ export const isCleared = ({ values, statuses }) =>
   statuses.every(
     (status, cell) => (status === OPEN) === (values[cell] !== MINE)
   );
+
+/** Returns how `cell` is shown; `result` is "win" or "lose" once the game is over. */
+export const getCellKind = (board, cell, result) => {
+  const status = board.statuses[cell];
+  const value = board.values?.[cell];
+  if (status === FLAGGED) {
+    if (result === "win") {
+      return "sleepingMine";
+    }
+    return result && value !== MINE ? "wrongFlag" : "flagged";
+  }
+  if (status === COVERED) {
+    if (!result || value !== MINE) {
+      return "covered";
+    }
+    return result === "win" ? "sleepingMine" : "mine";
+  }
+  if (value <= 0) {
+    return value === MINE ? "explodedMine" : "empty";
+  }
+  return getFlagSurplus(board, cell) > 0 ? "overflagged" : "number";
+};

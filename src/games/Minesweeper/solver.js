@@ -8,7 +8,7 @@ import {
   MINE,
   OPEN,
   openCells,
-} from "./board";
+} from "./minefield";
 
 // A constraint states that `mineCount` of the covered `cells` around `clueCell`
 // are mines. A deduction is `{ kind, clueCells, safeCells, mineCells }`. Both

@@ -1,0 +1,142 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import {
+  COVER_INSET,
+  COVER_RADIUS,
+  getCoverBorderWidth,
+  getPalette,
+} from "./appearance";
+import Piece from "./Piece";
+import GestureCell from "../../components/GestureCell";
+import PopIn from "../../components/PopIn";
+import Text from "../../components/Text";
+import { COLORS } from "../../constants/colors";
+import { getCellFrame } from "../../engine/cellGeometry";
+import { getColumn, getRow } from "../../engine/grid";
+import { useTheme } from "../../hooks/useTheme";
+import { formatMessage } from "../../i18n";
+
+const TOGGLE_FLAG_LABEL = formatMessage("games.minesweeper.toggleFlag");
+
+const KINDS = {
+  covered: { hasCover: true },
+  flagged: { hasCover: true, pieceName: "flag" },
+  wrongFlag: { hasCover: true, pieceName: "wrongFlag", color: COLORS.pink },
+  mine: { hasCover: true, pieceName: "mine", color: COLORS.orange },
+  sleepingMine: { hasCover: true, pieceName: "sleepingMine" },
+  explodedMine: {
+    hasCover: true,
+    pieceName: "explodedMine",
+    color: COLORS.coral,
+  },
+  empty: {},
+  number: { hasNumber: true },
+  overflagged: { hasNumber: true },
+};
+
+const getCoverStyle = (cellSize, backgroundColor) => {
+  const borderWidth = getCoverBorderWidth(cellSize);
+  return {
+    backgroundColor,
+    borderBottomWidth: borderWidth * 2,
+    borderRadius: cellSize * COVER_RADIUS,
+    borderWidth,
+  };
+};
+
+const Cell = ({
+  cell,
+  columnCount,
+  cellSize,
+  kind,
+  value,
+  mark,
+  pieceDelayMs,
+  onTap,
+  onHold,
+}) => {
+  const palette = getPalette(useTheme());
+  const grid = { columnCount };
+  const column = getColumn(grid, cell);
+  const row = getRow(grid, cell);
+  const { hasCover, hasNumber, pieceName, color } = KINDS[kind];
+  const isOverflagged = kind === "overflagged";
+  const coverColor = color ?? palette.coverColors[(column + row) % 2];
+  const label = formatMessage(`games.minesweeper.cells.${kind}`, {
+    row: row + 1,
+    column: column + 1,
+    value,
+  });
+  return (
+    <GestureCell
+      label={
+        mark
+          ? formatMessage(`games.minesweeper.marks.${mark}`, { label })
+          : label
+      }
+      onActivate={() => onTap(cell)}
+      longPressLabel={hasCover ? TOGGLE_FLAG_LABEL : undefined}
+      onLongPress={() => onHold(cell)}
+      style={[
+        styles.cell,
+        getCellFrame(grid, cell, cellSize, cellSize * COVER_INSET),
+        hasCover && getCoverStyle(cellSize, coverColor),
+      ]}
+    >
+      {kind === "covered" && <View style={styles.shine} />}
+      {isOverflagged && <View style={styles.errorDiamond} />}
+      {hasNumber && (
+        <Text
+          variant="display"
+          size={cellSize * (isOverflagged ? 0.52 : 0.68)}
+          color={
+            isOverflagged ? COLORS.textPrimary : palette.numberColors[value - 1]
+          }
+        >
+          {value}
+        </Text>
+      )}
+      {pieceName && (
+        <PopIn
+          key={pieceName}
+          fromScale={pieceDelayMs > 0 ? 0 : 0.5}
+          delayMs={pieceDelayMs}
+          style={styles.piece}
+        >
+          <Piece name={pieceName} size={cellSize * 0.84} />
+        </PopIn>
+      )}
+    </GestureCell>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: {
+    alignItems: "center",
+    borderColor: COLORS.outline,
+    justifyContent: "center",
+  },
+  shine: {
+    backgroundColor: "#FFFFFFB3",
+    borderRadius: 8,
+    height: "9%",
+    left: "14%",
+    pointerEvents: "none",
+    position: "absolute",
+    top: "13%",
+    width: "30%",
+  },
+  errorDiamond: {
+    backgroundColor: COLORS.coral,
+    borderColor: COLORS.outline,
+    borderRadius: 3,
+    borderWidth: 1.5,
+    inset: "12%",
+    position: "absolute",
+    transform: [{ rotate: "45deg" }],
+  },
+  piece: { pointerEvents: "none" },
+});
+
+export default memo(Cell);
