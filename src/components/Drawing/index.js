@@ -1,0 +1,19 @@
+import { G, Path } from "react-native-svg";
+
+import { COLORS } from "../../constants/colors";
+
+/** An SVG group of outlined `layers` (see layers.js), listed from back to front. */
+const Drawing = ({ layers, strokeWidth = 3 }) => (
+  <G
+    stroke={COLORS.outline}
+    strokeWidth={strokeWidth}
+    strokeLinecap="round"
+    strokeLinejoin="round"
+  >
+    {layers.map((layer, index) => (
+      <Path key={index} {...layer} />
+    ))}
+  </G>
+);
+
+export default Drawing;
