@@ -1,0 +1,87 @@
+import { createLevelProgress } from "../../dev/sampleRecords";
+import { createTurnBasedSave } from "../../dev/sampleSaves";
+import { createGame } from "../../src/games/MemoryMatch/game";
+import { PICTURE_IDS } from "../../src/games/MemoryMatch/pictures";
+import { expect, test } from "../support/fixtures";
+
+const FLIP_MS = 600;
+
+const getCards = (app) => app.playfield.getByRole("button");
+
+const getFaceDownCards = (app) =>
+  app.playfield.getByRole("button", {
+    name: /^Row \d, column \d, face down$/,
+  });
+
+const flipCards = async (app, cardIndexes) => {
+  for (const cardIndex of cardIndexes) {
+    await getCards(app).nth(cardIndex).tap();
+  }
+  await app.advanceTime(FLIP_MS);
+};
+
+/** Lists the two card indexes of each pair, in the order of their first cards. */
+const listPairs = ({ cards }) =>
+  [...new Set(cards.map((card) => card.pictureId))].map((pictureId) =>
+    [...cards.keys()].filter((index) => cards[index].pictureId === pictureId)
+  );
+
+test("Memory Match plays from Game Detail to Result", async ({ app }) => {
+  await app.startGame("memorymatch", { hasFakeClock: true });
+  await expect(getFaceDownCards(app)).toHaveCount(6);
+  await app.captureScreen("memorymatch-start");
+
+  await flipCards(app, [0]);
+  const pairs = listPairs(await app.readSavedG("memorymatch"));
+  await flipCards(app, [pairs[1][0]]);
+  await expect(getFaceDownCards(app)).toHaveCount(4);
+  await flipCards(app, [pairs[2][0]]);
+  await expect(getFaceDownCards(app)).toHaveCount(5);
+
+  await flipCards(app, [pairs[2][1], pairs[0][0], pairs[1][0]]);
+  await app.captureScreen("memorymatch-play");
+  await app.advanceTime(1300);
+  await expect(getFaceDownCards(app)).toHaveCount(4);
+
+  await flipCards(app, [...pairs[0], ...pairs[1]]);
+  await app.captureScreen("memorymatch-end");
+  await app.waitForResult();
+  await expect(app.getButton("Next level")).toBeVisible();
+  await app.captureScreen("memorymatch-result");
+  expect(await app.readRecord("bestScores")).toMatchObject([
+    { gameId: "memorymatch", level: 1, value: 5 },
+  ]);
+});
+
+test("two players continue the last level and the one with more pairs wins", async ({
+  app,
+}) => {
+  const options = { mode: "local2p", level: 12 };
+  const cards = [...PICTURE_IDS, ...PICTURE_IDS].map((pictureId, index) => ({
+    pictureId,
+    ownerIndex: index % 18 < 2 ? null : index % 2,
+  }));
+  await app.open("/game/memorymatch", {
+    hasFakeClock: true,
+    records: {
+      levelProgress: [createLevelProgress("memorymatch", 12)],
+      "savedGame.memorymatch": createTurnBasedSave(
+        createGame(options),
+        { cards, score: 40 },
+        { options }
+      ),
+    },
+  });
+  await app.tapButton("Continue");
+
+  await flipCards(app, [0, 1]);
+  await app.advanceTime(1300);
+  await expect(app.getText("Player 2, your turn")).toBeVisible();
+  await flipCards(app, [0, 18]);
+  await expect(app.getText("A pair! Player 2 goes again")).toBeVisible();
+  await app.captureScreen("memorymatch-two-players");
+
+  await flipCards(app, [1, 19]);
+  await app.waitForResult();
+  await expect(app.getText("Player 2 wins!")).toBeVisible();
+});

@@ -1,0 +1,111 @@
+import { StyleSheet, View } from "react-native";
+
+import { OwnerBadge } from "./CardFaces";
+import { countPairs, countRemainingPairs, isMismatchShown } from "./game";
+import Icon from "../../components/Icon";
+import PlayerBadges, {
+  PLAYER_BADGES_HEIGHT,
+  PLAYER_EMBLEM_SIZE,
+} from "../../components/PlayerBadges";
+import PopIn from "../../components/PopIn";
+import StatusMessage, {
+  STATUS_MESSAGE_HEIGHT,
+} from "../../components/StatusMessage";
+import { listIndexes } from "../../engine/grid";
+import { useTheme } from "../../hooks/useTheme";
+import { formatMessage } from "../../i18n";
+
+const MAX_STAR_SIZE = 30;
+
+export const getHeaderHeight = (isSolo) =>
+  STATUS_MESSAGE_HEIGHT + (isSolo ? MAX_STAR_SIZE : PLAYER_BADGES_HEIGHT);
+
+const formatText = (key, values) =>
+  formatMessage(`games.memorymatch.${key}`, values);
+
+const getStatusMessage = (G, ctx, isSolo) => {
+  const count = countRemainingPairs(G);
+  const number = ctx.playOrderPos + 1;
+  if (count === 0) {
+    return formatText("allFound");
+  }
+  if (G.faceUpIndexes.length > 0) {
+    const { pictureId } = G.cards[G.faceUpIndexes.at(-1)];
+    return formatText(isMismatchShown(G) ? "mismatch" : "firstCard", {
+      name: formatText(`pictures.${pictureId}`),
+    });
+  }
+  if (!isSolo) {
+    return formatText(G.matchStreak > 0 ? "extraTurn" : "turn", { number });
+  }
+  if (G.score === 0) {
+    return formatText("prompt");
+  }
+  return formatText(G.matchStreak > 0 ? "match" : "remaining", { count });
+};
+
+/** A star for each pair found and a dot for each pair left. */
+const PairProgress = ({ foundCount, pairCount, width }) => {
+  const theme = useTheme();
+  const size = Math.min(MAX_STAR_SIZE, Math.floor(width / pairCount));
+  const dotStyle = {
+    backgroundColor: theme.textSecondary,
+    height: size * 0.34,
+    margin: size * 0.33,
+    width: size * 0.34,
+  };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatText("progress", { foundCount, pairCount })}
+      style={styles.progress}
+    >
+      {listIndexes(pairCount).map((index) => {
+        if (index >= foundCount) {
+          return <View key={index} style={[styles.dot, dotStyle]} />;
+        }
+        const StarBox = index === foundCount - 1 ? PopIn : View;
+        return (
+          <StarBox key={index}>
+            <Icon name="star" size={size} />
+          </StarBox>
+        );
+      })}
+    </View>
+  );
+};
+
+const Header = ({ G, ctx, isSolo, width }) => (
+  <View>
+    {isSolo ? (
+      <PairProgress
+        foundCount={countPairs(G, 0)}
+        pairCount={G.cards.length / 2}
+        width={width}
+      />
+    ) : (
+      <PlayerBadges
+        activeIndex={ctx.playOrderPos}
+        players={[0, 1].map((index) => ({
+          name: formatMessage("common.playerNumber", { number: index + 1 }),
+          caption: formatText("pairCount", { count: countPairs(G, index) }),
+          emblem: <OwnerBadge playerIndex={index} size={PLAYER_EMBLEM_SIZE} />,
+        }))}
+      />
+    )}
+    <StatusMessage message={getStatusMessage(G, ctx, isSolo)} isEmphasized />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  progress: {
+    alignItems: "center",
+    flexDirection: "row",
+    height: MAX_STAR_SIZE,
+    justifyContent: "center",
+  },
+  dot: { borderRadius: MAX_STAR_SIZE, opacity: 0.45 },
+});
+
+export default Header;
