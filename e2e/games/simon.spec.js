@@ -1,0 +1,75 @@
+import { createSavedGame } from "../../dev/sampleRecords";
+import { createInitialState } from "../../src/games/Simon/game";
+import { expect, test } from "../support/fixtures";
+
+const COUNTDOWN_MS = 2500;
+
+const waitForText = async (app, text) => {
+  await expect
+    .poll(
+      async () => {
+        await app.advanceTime(250);
+        return app.getText(text).isVisible();
+      },
+      { intervals: [0], timeout: 60_000 }
+    )
+    .toBe(true);
+};
+
+const getPadCenter = async (app, name) => {
+  const { x, y, width, height } = await app.getButton(name).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+const tapPad = async (app, name) => {
+  await app.touch.tapPoint(await getPadCenter(app, name));
+  await app.advanceTime(50);
+};
+
+test("Simon is played by touch from Game Detail to Result", async ({ app }) => {
+  await app.startGame("simon", { hasFakeClock: true });
+  await app.captureScreen("simon-start");
+
+  await tapPad(app, "Green clover");
+  await expect(app.getText("Watch")).toBeVisible();
+  await waitForText(app, "Your turn");
+  await tapPad(app, "Yellow star");
+  await expect(app.getText("Well done!")).toBeVisible();
+  await waitForText(app, "Your turn");
+  await tapPad(app, "Red heart");
+  await expect(app.getText("Oops!")).toBeVisible();
+  await app.advanceTime(400);
+  await app.captureScreen("simon-end");
+  await app.waitForResult();
+  await app.captureScreen("simon-result");
+
+  expect(await app.readRecord("bestScores")).toMatchObject([
+    { gameId: "simon", value: 1 },
+  ]);
+});
+
+test("a continued game replays its sequence and accepts overlapping fingers", async ({
+  app,
+}) => {
+  const state = {
+    ...createInitialState({ seed: 1 }),
+    sequence: [1, 0, 3, 3, 2],
+    score: 4,
+  };
+  await app.open("/game/simon", {
+    hasFakeClock: true,
+    records: { "savedGame.simon": createSavedGame(state, { score: 4 }) },
+  });
+  await app.tapButton("Continue");
+  await app.playfield.waitFor();
+  await app.advanceTime(COUNTDOWN_MS);
+  await waitForText(app, "Your turn");
+
+  await app.touch.pressFinger(await getPadCenter(app, "Red heart"), 0);
+  await app.touch.pressFinger(await getPadCenter(app, "Green clover"), 1);
+  await app.advanceTime(50);
+
+  await expect(app.page.getByLabel("Round 5: 2 of 5")).toBeVisible();
+  await expect(app.page.getByTestId("light-clover")).toHaveCSS("opacity", "1");
+  await app.captureScreen("simon-play");
+});
