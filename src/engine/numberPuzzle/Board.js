@@ -1,0 +1,118 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import Cell from "./Cell";
+import CompletionFlash from "./CompletionFlash";
+import { getCandidates } from "./constraints";
+import HintLayer from "./HintLayer";
+import SelectionRing from "./SelectionRing";
+import Panel from "../../components/Panel";
+import { OUTLINE_WIDTH } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+import { formatMessage } from "../../i18n";
+
+const PADDING_RATIO = 0.014;
+
+/** `inset` is the width of the frame around the cells. */
+export const getBoardMetrics = (grid, boardSize) => {
+  const inset = OUTLINE_WIDTH + Math.round(boardSize * PADDING_RATIO);
+  const size = boardSize - 2 * inset;
+  return { grid, inset, size, cellSize: size / grid.columnCount };
+};
+
+const getHintRole = (hint, cell) => {
+  if (hint?.patternCells.includes(cell)) {
+    return "hintTarget";
+  }
+  return hint?.blockingCells.includes(cell) ? "hintReason" : null;
+};
+
+const Board = ({ appearance, puzzle, metrics, play }) => {
+  const { Backdrop, Underlay, Piece, Overlay, maxValue } = appearance;
+  const { G, selectedCell, hint, completion } = play;
+  const theme = useTheme();
+  const candidates = useMemo(
+    () => getCandidates(puzzle, G.values),
+    [puzzle, G.values]
+  );
+  const statuses = useMemo(
+    () =>
+      puzzle.cells.map((cell) =>
+        appearance.getPieceStatus(puzzle, G.values, cell)
+      ),
+    [appearance, puzzle, G.values]
+  );
+  const unitLabels = useMemo(
+    () => puzzle.cells.map((cell) => appearance.getUnitLabel?.(puzzle, cell)),
+    [appearance, puzzle]
+  );
+
+  const renderCell = (cell) => {
+    const hintRole = getHintRole(hint, cell);
+    const isStarred = hint?.placement?.cell === cell;
+    const isPattern = Boolean(hint?.elimination) && hintRole === "hintTarget";
+    const crossedMask = G.eliminations[cell] & candidates[cell];
+    return (
+      <Cell
+        key={cell}
+        {...{ Piece, metrics, cell, maxValue, hintRole }}
+        value={G.values[cell]}
+        isGiven={puzzle.givens[cell] !== 0}
+        status={statuses[cell]}
+        unitLabel={unitLabels[cell]}
+        noteMask={isStarred || isPattern ? 0 : G.notes[cell]}
+        hintMask={
+          isPattern ? hint.valueMask & candidates[cell] & ~crossedMask : 0
+        }
+        crossedMask={crossedMask & ~G.notes[cell]}
+        isSelected={cell === selectedCell}
+        onSelect={play.selectCell}
+      />
+    );
+  };
+
+  // The star would cover the crossed-out values that such a hint refers to.
+  const hasStar =
+    Boolean(hint?.placement) &&
+    (G.eliminations[hint.targetCell] & candidates[hint.targetCell]) === 0;
+
+  return (
+    <Panel color={appearance.getBoardColor(theme)} style={styles.panel}>
+      <View
+        role="radiogroup"
+        aria-label={formatMessage("puzzles.board")}
+        style={{ width: metrics.size, height: metrics.size }}
+      >
+        <Backdrop puzzle={puzzle} metrics={metrics} />
+        {Underlay && !hint && selectedCell !== null && (
+          <Underlay {...{ puzzle, metrics, G, selectedCell }} />
+        )}
+        {selectedCell !== null && (
+          <SelectionRing
+            metrics={metrics}
+            cell={selectedCell}
+            isFilled={G.values[selectedCell] === 0}
+          />
+        )}
+        {puzzle.cells.map(renderCell)}
+        {Overlay && (
+          <Overlay {...{ puzzle, metrics, statuses }} values={G.values} />
+        )}
+        {hint && <HintLayer {...{ metrics, hint, hasStar }} />}
+        {completion && (
+          <CompletionFlash
+            key={completion.id}
+            metrics={metrics}
+            cells={completion.cells}
+          />
+        )}
+      </View>
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: { alignItems: "center", flex: 1, justifyContent: "center" },
+});
+
+export default Board;

@@ -1,0 +1,78 @@
+import { memo } from "react";
+import { G, Path } from "react-native-svg";
+
+import BoardLayer from "./BoardLayer";
+import { getCellCenter, getOutlinePath, getStarPath } from "./geometry";
+import { COLORS } from "../../constants/colors";
+import { useTheme } from "../../hooks/useTheme";
+
+/** Fades the cells that `hint` does not involve, outlines its units and marks its cells. */
+const HintLayer = ({ metrics, hint, hasStar }) => {
+  const theme = useTheme();
+  const { cellSize, size } = metrics;
+  const { units, patternCells, blockingCells, elimination } = hint;
+  const radius = cellSize * 0.22;
+  const lineWidth = Math.max(2, cellSize * 0.045);
+  const getCellsPath = (cells, inset) =>
+    cells
+      .map((cell) => getOutlinePath(metrics, [cell], inset, radius))
+      .join("");
+
+  // A single cell's reasoning involves all its peers, so its units stay unmarked.
+  const isAboutUnits = hint.technique !== "nakedSingle";
+  const unitCells = isAboutUnits ? units.flatMap((unit) => unit.cells) : [];
+  const crossedCells = elimination?.cells ?? [];
+  const involvedCells = [
+    ...new Set([
+      ...unitCells,
+      ...patternCells,
+      ...blockingCells,
+      ...crossedCells,
+    ]),
+  ];
+  const veilPath =
+    `M0 0H${size}V${size}H0Z` + getOutlinePath(metrics, involvedCells, 0, 0);
+
+  const renderHighlight = (path) => (
+    <G fill="none" strokeLinejoin="round">
+      <Path d={path} stroke={COLORS.outline} strokeWidth={lineWidth + 3} />
+      <Path d={path} stroke={COLORS.yellow} strokeWidth={lineWidth} />
+    </G>
+  );
+
+  return (
+    <BoardLayer metrics={metrics}>
+      <Path
+        d={veilPath}
+        fillRule="evenodd"
+        fill={theme.isDark ? COLORS.backgroundDark : COLORS.white}
+        fillOpacity={0.6}
+      />
+      {renderHighlight(getOutlinePath(metrics, unitCells, 0, radius))}
+      <Path
+        d={getCellsPath(blockingCells, lineWidth)}
+        fill="none"
+        stroke={theme.text}
+        strokeWidth={lineWidth * 0.8}
+        strokeDasharray={[lineWidth * 2, lineWidth * 1.6]}
+      />
+      {!hint.placement && renderHighlight(getCellsPath(patternCells, 0))}
+      {hasStar && (
+        <Path
+          d={getStarPath(
+            getCellCenter(metrics, hint.targetCell),
+            5,
+            cellSize * 0.3,
+            cellSize * 0.16
+          )}
+          fill={COLORS.yellow}
+          stroke={COLORS.outline}
+          strokeWidth={lineWidth}
+          strokeLinejoin="round"
+        />
+      )}
+    </BoardLayer>
+  );
+};
+
+export default memo(HintLayer);
