@@ -6,6 +6,9 @@ import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
 import Icon from "../Icon";
 import Key from "../Key";
+import Text from "../Text";
+
+const MIN_CAPTIONED_KEY_WIDTH = 50;
 
 const NumberKey = memo(function NumberKey({
   KeyFace,
@@ -53,6 +56,7 @@ const NumberPad = ({ keys, width, metrics, onErase, ...keyProps }) => {
   const { rowCount, keyHeight, gap } = metrics;
   const columnCount = Math.ceil((keys.length + 1) / rowCount);
   const keyWidth = Math.floor((width + gap) / columnCount - gap);
+  const eraseLabel = formatMessage("puzzles.erase");
   return (
     <View style={[styles.pad, { gap }]}>
       {keys.map((key) => (
@@ -65,15 +69,21 @@ const NumberPad = ({ keys, width, metrics, onErase, ...keyProps }) => {
         />
       ))}
       <Key
-        label={formatMessage("puzzles.erase")}
+        label={eraseLabel}
         color={COLORS.coral}
         onPress={onErase}
         style={{ width: keyWidth, height: keyHeight }}
       >
-        <Icon
-          name="eraser"
-          size={Math.min(keyWidth - 8, keyHeight * 0.5, 34)}
-        />
+        <Icon name="eraser" size={Math.min(keyWidth - 8, keyHeight * 0.42)} />
+        {keyWidth >= MIN_CAPTIONED_KEY_WIDTH && (
+          <Text
+            variant="heading"
+            size={keyWidth * 0.23}
+            color={COLORS.textPrimary}
+          >
+            {eraseLabel}
+          </Text>
+        )}
       </Key>
     </View>
   );

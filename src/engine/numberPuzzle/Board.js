@@ -98,7 +98,12 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
         {Overlay && (
           <Overlay {...{ puzzle, metrics, statuses }} values={G.values} />
         )}
-        {hint && <HintLayer {...{ metrics, hint, hasStar }} />}
+        {hint && (
+          <HintLayer
+            {...{ metrics, hint, hasStar }}
+            hasVeil={play.isHintRequested}
+          />
+        )}
         {completion && (
           <CompletionFlash
             key={completion.id}

@@ -6,13 +6,14 @@ import { getCellCenter, getOutlinePath, getStarPath } from "./geometry";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 
-/** Fades the cells that `hint` does not involve, outlines its units and marks its cells. */
-const HintLayer = ({ metrics, hint, hasStar }) => {
+/** Outlines the units of `hint` and marks its cells; `hasVeil` also fades the other cells. */
+const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
   const theme = useTheme();
   const { cellSize, size } = metrics;
   const { units, patternCells, blockingCells, elimination } = hint;
   const radius = cellSize * 0.22;
   const lineWidth = Math.max(2, cellSize * 0.045);
+  const highlightInset = lineWidth / 2 + 1;
   const getCellsPath = (cells, inset) =>
     cells
       .map((cell) => getOutlinePath(metrics, [cell], inset, radius))
@@ -42,13 +43,17 @@ const HintLayer = ({ metrics, hint, hasStar }) => {
 
   return (
     <BoardLayer metrics={metrics}>
-      <Path
-        d={veilPath}
-        fillRule="evenodd"
-        fill={theme.isDark ? COLORS.backgroundDark : COLORS.white}
-        fillOpacity={0.6}
-      />
-      {renderHighlight(getOutlinePath(metrics, unitCells, 0, radius))}
+      {hasVeil && (
+        <Path
+          d={veilPath}
+          fillRule="evenodd"
+          fill={theme.isDark ? COLORS.backgroundDark : COLORS.white}
+          fillOpacity={0.55}
+        />
+      )}
+      {renderHighlight(
+        getOutlinePath(metrics, unitCells, highlightInset, radius)
+      )}
       <Path
         d={getCellsPath(blockingCells, lineWidth)}
         fill="none"
@@ -56,7 +61,7 @@ const HintLayer = ({ metrics, hint, hasStar }) => {
         strokeWidth={lineWidth * 0.8}
         strokeDasharray={[lineWidth * 2, lineWidth * 1.6]}
       />
-      {!hint.placement && renderHighlight(getCellsPath(patternCells, 0))}
+      {!hasStar && renderHighlight(getCellsPath(patternCells, highlightInset))}
       {hasStar && (
         <Path
           d={getStarPath(

@@ -14,7 +14,7 @@ const Notes = ({ cellSize, maxValue, noteMask, hintMask, crossedMask }) => {
     const isHinted = hasValue(hintMask, value);
     const isCrossed = hasValue(crossedMask, value);
     const color = isCrossed ? theme.error : theme.text;
-    const side = size * 1.2;
+    const side = size * 1.25;
     return (
       <View
         key={value}
@@ -25,7 +25,7 @@ const Notes = ({ cellSize, maxValue, noteMask, hintMask, crossedMask }) => {
         ]}
       >
         <Text
-          size={size * 1.1}
+          size={size * 1.15}
           color={isHinted ? COLORS.textPrimary : color}
           style={{ lineHeight: side }}
         >

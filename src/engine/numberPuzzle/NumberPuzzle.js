@@ -81,7 +81,7 @@ const NumberPuzzle = ({ createPuzzle, appearance, playfieldProps }) => {
     const maxX = metrics.size - LABEL_MARGIN;
     labelsRef.current.showLabel({
       x: metrics.inset + Math.min(Math.max(x, LABEL_MARGIN), maxX),
-      y: y - metrics.cellSize / 2,
+      y: metrics.inset + y,
       text,
       color,
     });

@@ -6,25 +6,29 @@ import Animated, {
   withSpring,
 } from "react-native-reanimated";
 
-import { getCellOrigin } from "./geometry";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
+import { getColumn, getRow } from "../grid";
 
 const SLIDE_SPRING = { damping: 38, stiffness: 900, mass: 0.6 };
 
 const SelectionRing = ({ metrics, cell, isFilled }) => {
   const theme = useTheme();
-  const { left, top } = getCellOrigin(metrics, cell);
-  const x = useSharedValue(left);
-  const y = useSharedValue(top);
+  const { grid, cellSize } = metrics;
+  const column = getColumn(grid, cell);
+  const row = getRow(grid, cell);
+  const x = useSharedValue(column);
+  const y = useSharedValue(row);
   useEffect(() => {
-    x.set(withSpring(left, SLIDE_SPRING));
-    y.set(withSpring(top, SLIDE_SPRING));
-  }, [x, y, left, top]);
+    x.set(withSpring(column, SLIDE_SPRING));
+    y.set(withSpring(row, SLIDE_SPRING));
+  }, [x, y, column, row]);
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }],
+    transform: [
+      { translateX: x.get() * cellSize },
+      { translateY: y.get() * cellSize },
+    ],
   }));
-  const { cellSize } = metrics;
   return (
     <Animated.View
       style={[

@@ -96,7 +96,7 @@ export const getDividerPath = ({ grid, cellSize }, cells, margin) =>
 
 /** Returns the size of a note's slot in a cell, and the slot's offset for `value`. */
 export const getNoteSlot = (cellSize, maxValue, value) => {
-  const size = cellSize * 0.275;
+  const size = cellSize * 0.26;
   const rowCount = Math.ceil(maxValue / 3);
   const rowHeight = rowCount < 3 ? size * 1.25 : size;
   const row = Math.floor((value - 1) / 3);

@@ -38,7 +38,7 @@ const Baskets = ({ puzzle, metrics }) => {
   const theme = useTheme();
   const { cellSize } = metrics;
   const colors = assignColors(puzzle);
-  const lineWidth = Math.max(2, cellSize * 0.034);
+  const lineWidth = Math.max(2, cellSize * 0.03);
   const rimWidth = cellSize * 0.07;
   const inset = lineWidth / 2 + cellSize * 0.012;
   const radius = cellSize * 0.26;

@@ -1,5 +1,6 @@
 import { Path } from "react-native-svg";
 
+import { BOXES } from "./solver";
 import { COLORS } from "../../constants/colors";
 import BoardLayer from "../../engine/numberPuzzle/BoardLayer";
 import {
@@ -29,12 +30,21 @@ const Highlights = ({ puzzle, metrics, G, selectedCell }) => {
     return getCirclePath({ x: left + x, y: top + y }, size * 0.65);
   };
   const shadedCells = [selectedCell, ...puzzle.peers[selectedCell]];
+  // Shading each box separately keeps the shade off the lines between boxes.
+  const shadePath = BOXES.map(({ cells }) =>
+    getOutlinePath(
+      metrics,
+      cells.filter((cell) => shadedCells.includes(cell)),
+      cellSize * 0.06,
+      cellSize * 0.29
+    )
+  ).join("");
   return (
     <BoardLayer metrics={metrics}>
       <Path
-        d={getOutlinePath(metrics, shadedCells, 1, cellSize * 0.25)}
-        fill={theme.isDark ? COLORS.outline : COLORS.cobalt}
-        fillOpacity={theme.isDark ? 0.5 : 0.18}
+        d={shadePath}
+        fill={theme.isDark ? COLORS.outline : COLORS.blue}
+        fillOpacity={0.5}
       />
       {digit !== 0 && (
         <Path
