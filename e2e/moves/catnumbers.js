@@ -1,0 +1,1 @@
+export { playMove } from "../support/numberPuzzle";

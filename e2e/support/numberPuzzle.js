@@ -1,0 +1,63 @@
+// Drives Cat Numbers and Sudoku through the labels of their cells and keys.
+import { createLevelProgress } from "../../dev/sampleRecords";
+import { createTurnBasedSave } from "../../dev/sampleSaves";
+import { getColumn, getRow } from "../../src/engine/grid";
+import { createPuzzleGame } from "../../src/engine/numberPuzzle/game";
+
+export const getCell = (app, { grid }, cell) =>
+  app.playfield.getByLabel(
+    `Row ${getRow(grid, cell) + 1}, column ${getColumn(grid, cell) + 1},`
+  );
+
+export const getKey = (app, value) =>
+  app.playfield.getByLabel(new RegExp(`^(Cat|Number) ${value}`));
+
+export const getCoachMessage = (app) => app.page.getByTestId("coach-message");
+
+export const getNotesSwitch = (app) =>
+  app.page.getByRole("switch", { name: "Notes" });
+
+export const tapHint = (app) => app.tapButton("Hint, adds 30 seconds");
+
+export const enterValue = async (app, puzzle, cell, value) => {
+  await getCell(app, puzzle, cell).tap();
+  await getKey(app, value).tap();
+};
+
+export const listEmptyCells = ({ cells, givens }) =>
+  cells.filter((cell) => givens[cell] === 0);
+
+export const readCellLabels = (app) =>
+  app.playfield
+    .getByRole("radio")
+    .evaluateAll((cells) => cells.map((cell) => cell.ariaLabel));
+
+/** Taps Continue on a save of `puzzle`, the one of `options`, with `fields` replaced in G. */
+export const continuePuzzle = async (app, gameId, puzzle, options, fields) => {
+  const game = createPuzzleGame(puzzle);
+  await app.open(`/game/${gameId}`, {
+    hasFakeClock: true,
+    records: {
+      levelProgress: [createLevelProgress(gameId, options.level)],
+      [`savedGame.${gameId}`]: createTurnBasedSave(game, fields, { options }),
+    },
+  });
+  await app.tapButton("Continue");
+  await app.playfield.waitFor();
+  await app.waitForRender();
+};
+
+/** Selects an empty cell, enters a 1 there, and erases it, over three moves. */
+export const playMove = async (app, moveIndex) => {
+  const emptyCells = app.playfield.getByLabel(/^Row \d, column \d, empty/);
+  const emptyCount = await emptyCells.count();
+  if (emptyCount === 0) {
+    return;
+  }
+  const targets = [
+    emptyCells.nth(moveIndex % emptyCount),
+    getKey(app, 1),
+    app.getButton("Erase"),
+  ];
+  await targets[moveIndex % targets.length].tap();
+};
