@@ -1,0 +1,24 @@
+/** Taps the first of `locators` that is visible. */
+const tapFirstVisible = async (locators) => {
+  for (const locator of locators) {
+    if (await locator.isVisible()) {
+      await locator.tap();
+      return;
+    }
+  }
+};
+
+// It never taps "See score", so the playfield stays on screen.
+export const playMove = async (app, moveIndex) => {
+  if (await app.getButton("See score").isVisible()) {
+    return;
+  }
+  const hasEmptyEntry = await app.page
+    .getByLabel("Your answer: nothing yet")
+    .isVisible();
+  await tapFirstVisible([
+    app.getButton("Next"),
+    app.getButton(hasEmptyEntry ? String(moveIndex % 10) : "Check"),
+    app.page.getByTestId("choice").nth(moveIndex % 4),
+  ]);
+};
