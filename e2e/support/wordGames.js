@@ -1,0 +1,31 @@
+import { createTurnBasedSave } from "../../dev/sampleSaves";
+
+/** Continues a saved run with `fields` replaced in its G, on the fake clock. */
+export const continueWordRun = async (app, gameId, createGame, fields) => {
+  const game = createGame({}, { seed: 1, index: 0 });
+  await app.open(`/game/${gameId}`, {
+    hasFakeClock: true,
+    records: { [`savedGame.${gameId}`]: createTurnBasedSave(game, fields) },
+  });
+  await app.tapButton("Continue");
+  await app.playfield.waitFor();
+  await app.advanceTime(500);
+};
+
+/** Returns the key of `letter`, whose label gains its state once it is used. */
+export const getLetterKey = (app, letter) =>
+  app.page
+    .getByTestId("keyboard")
+    .getByRole("button", { name: new RegExp(`^${letter}(,|$)`, "i") });
+
+export const typeLetters = async (app, letters) => {
+  for (const letter of letters) {
+    await getLetterKey(app, letter).tap();
+  }
+};
+
+export const tapIfVisible = async (locator) => {
+  if (await locator.isVisible()) {
+    await locator.tap();
+  }
+};

@@ -1,0 +1,80 @@
+import { StyleSheet, View } from "react-native";
+
+import RoundCard from "./RoundCard";
+import FinishButton from "../../components/FinishButton";
+import Text from "../../components/Text";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import PlayfieldLayout from "../PlayfieldLayout";
+
+/**
+ * The playfield of a `createWordRun` game: a status with Finish, the board
+ * (`children`) and `keyboard`, which gives way to a card while `hasRoundCard`.
+ * `game` is the result of `useTurnBasedGame`, and `layout` of `getWordRunLayout`.
+ */
+const WordRunLayout = ({
+  gameId,
+  game,
+  layout,
+  status,
+  keyboard,
+  hasRoundCard,
+  children,
+}) => {
+  const { G, ctx, moves, getState } = game;
+  const { title, caption, announcement = title } = status;
+  useAnnouncement(announcement);
+
+  // A second tap can arrive before the card unmounts.
+  const startNextWord = () => {
+    if (getState().G.status === "solved") {
+      moves.startNextWord();
+    }
+  };
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.status}>
+        <Text variant="display" size={21 * layout.fontScale} numberOfLines={1}>
+          {title}
+        </Text>
+        <Text size={15 * layout.fontScale} isSecondary numberOfLines={1}>
+          {caption}
+        </Text>
+      </View>
+      <FinishButton
+        size={layout.fontScale > 1 ? "medium" : "small"}
+        isDisabled={G.score === 0 || Boolean(ctx.gameover)}
+        onPress={moves.finish}
+      />
+    </View>
+  );
+
+  // The keyboard stays mounted, so that the next word appears without delay.
+  const controls = (
+    <>
+      <View style={hasRoundCard && styles.hidden}>{keyboard}</View>
+      {hasRoundCard && (
+        <RoundCard
+          gameId={gameId}
+          G={G}
+          layout={layout}
+          onNextWord={startNextWord}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <PlayfieldLayout layout={layout} header={header} controls={controls}>
+      {children}
+    </PlayfieldLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { alignItems: "center", flexDirection: "row", gap: 8 },
+  status: { flex: 1, gap: 1 },
+  hidden: { display: "none" },
+});
+
+export default WordRunLayout;

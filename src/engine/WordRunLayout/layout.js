@@ -1,0 +1,36 @@
+import { getKeyboardHeight } from "../../components/Keyboard";
+import { getPlayfieldLayout } from "../layout";
+
+const SIDE_PANEL_WIDTH_RATIO = 0.48;
+
+const METRICS = {
+  compact: { keyHeight: 42, headerHeight: 46, fontScale: 0.9 },
+  phone: { keyHeight: 54, headerHeight: 48, fontScale: 1 },
+  tablet: { keyHeight: 68, headerHeight: 60, fontScale: 1.35 },
+};
+
+const getMetrics = ({ isTablet, isCompact }) => {
+  if (isTablet) {
+    return METRICS.tablet;
+  }
+  return isCompact ? METRICS.compact : METRICS.phone;
+};
+
+/**
+ * Returns a playfield layout with room for the keyboard, plus `keyHeight` and
+ * `fontScale`. `legendHeight`, before scaling, is extra room above the keyboard.
+ */
+export const getWordRunLayout = (
+  size,
+  screenSize,
+  { aspectRatio, legendHeight = 0 } = {}
+) => {
+  const { keyHeight, headerHeight, fontScale } = getMetrics(screenSize);
+  const layout = getPlayfieldLayout(size, {
+    aspectRatio,
+    headerHeight,
+    controlsHeight: getKeyboardHeight(keyHeight) + legendHeight * fontScale,
+    sidePanelWidth: Math.round(size.width * SIDE_PANEL_WIDTH_RATIO),
+  });
+  return { ...layout, keyHeight, fontScale };
+};
