@@ -1,0 +1,6 @@
+// A tap in an open round shows either a time or a false start.
+export const playMove = async (app) => {
+  if (await app.playfield.isVisible()) {
+    await app.touch.tapPoint(await app.getBoardPoint(0.5, 0.7));
+  }
+};
