@@ -1,5 +1,3 @@
-import { createLevelProgress } from "../../dev/sampleRecords";
-import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { createGame, createMaze } from "../../src/games/MathMaze/game";
 import { listRoutes } from "../../src/games/MathMaze/solver";
 import { SAMPLE_MAZE } from "../../test/games/MathMaze/sampleMaze";
@@ -10,6 +8,7 @@ import {
   tapBoardCell,
 } from "../support/boardCells";
 import { expect, test } from "../support/fixtures";
+import { continueLevel } from "../support/savedLevel";
 
 const ANIMATION_MS = 1000;
 
@@ -34,21 +33,8 @@ const expectStatus = (app, total, target) =>
     app.page.getByLabel(`Total ${total}. Target ${target}.`)
   ).toBeVisible();
 
-const continueGame = async (app, fields, level) => {
-  const options = { level, seed: 1 };
-  await app.open("/game/mathmaze", {
-    hasFakeClock: true,
-    records: {
-      levelProgress: [createLevelProgress("mathmaze", level)],
-      "savedGame.mathmaze": createTurnBasedSave(createGame(options), fields, {
-        options,
-      }),
-    },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
-  await app.waitForRender();
-};
+const continueGame = (app, fields, level) =>
+  continueLevel(app, { gameId: "mathmaze", createGame }, level, fields);
 
 test("Math Maze plays by touch from Game Detail to Result", async ({ app }) => {
   await app.startGame("mathmaze", { hasFakeClock: true });

@@ -1,5 +1,3 @@
-import { createLevelProgress } from "../../dev/sampleRecords";
-import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { createGameClient } from "../../src/engine/gameClient";
 import { createGame } from "../../src/games/Minesweeper/game";
 import { COVERED, MINE } from "../../src/games/Minesweeper/minefield";
@@ -12,6 +10,7 @@ import {
   tapBoardCell,
 } from "../support/boardCells";
 import { expect, test } from "../support/fixtures";
+import { continueLevel } from "../support/savedLevel";
 
 const HOLD_DURATION_MS = 500;
 const ANIMATION_MS = 1000;
@@ -32,21 +31,8 @@ const tapCell = async (app, cell) => {
   await app.waitForRender();
 };
 
-const continueGame = async (app, board, level) => {
-  const options = { level, seed: 1 };
-  await app.open("/game/minesweeper", {
-    hasFakeClock: true,
-    records: {
-      levelProgress: [createLevelProgress("minesweeper", level)],
-      "savedGame.minesweeper": createTurnBasedSave(createGame(options), board, {
-        options,
-      }),
-    },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
-  await app.waitForRender();
-};
+const continueGame = (app, fields, level) =>
+  continueLevel(app, { gameId: "minesweeper", createGame }, level, fields);
 
 const createHalfSolvedBoard = () => {
   const client = createGameClient(createGame({ level: 20, seed: 3 }), 3);
@@ -65,9 +51,13 @@ test("Minesweeper plays by touch from Game Detail to Result", async ({
   await app.advanceTime(500);
   await app.captureScreen("minesweeper-start");
   await tapCell(app, 12);
-  await expect(getCoach(app)).toContainText("Press and hold to flag!");
+  await expect(getCoach(app)).toContainText("Hold to flag!");
   await app.advanceTime(ANIMATION_MS);
   await app.captureScreen("minesweeper-lesson");
+
+  const markedMine = app.page.getByLabel("marked as a mine").first();
+  await markedMine.tap();
+  await expect(getCoach(app)).toContainText("Careful, that is a mine!");
 
   const { values } = await app.readSavedG("minesweeper");
   for (const [cell, value] of values.entries()) {

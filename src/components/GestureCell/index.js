@@ -15,6 +15,7 @@ const GestureCell = ({
     accessible
     role="button"
     aria-label={label}
+    onAccessibilityTap={onActivate}
     accessibilityActions={[
       { name: "activate" },
       ...(longPressLabel ? [{ name: "longpress", label: longPressLabel }] : []),

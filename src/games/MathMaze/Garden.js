@@ -1,27 +1,31 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
 import { COLORS, mixColors } from "../../constants/colors";
 import { getCellCenter, getCheckerPath } from "../../engine/cellGeometry";
+import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
 
 // In cell widths.
-const HEDGE_WIDTH = 0.13;
+const BUSH_WIDTH = 0.17;
 const TRAIL_WIDTH = 0.26;
-const LEAF_OFFSETS = [-0.3, -0.1, 0.1, 0.3];
+const BUSH_COUNT = 9;
 
 const getWallPaths = (maze) => {
-  const paths = { hedges: "", leaves: "", flowers: "" };
+  const paths = { bushes: "", leaves: "", flowers: "" };
   for (const [wallIndex, wall] of maze.walls.entries()) {
     const [first, second] = wall.map((cell) => getCellCenter(maze, cell));
     const getPoint = (offset) =>
       `${(first.x + second.x) / 2 + offset * (first.y - second.y)} ` +
       `${(first.y + second.y) / 2 + offset * (first.x - second.x)}`;
-    paths.hedges += `M${getPoint(-0.5)}L${getPoint(0.5)}`;
-    for (const [index, offset] of LEAF_OFFSETS.entries()) {
-      const hasFlower = index === wallIndex % LEAF_OFFSETS.length;
-      paths[hasFlower ? "flowers" : "leaves"] += `M${getPoint(offset)}h.001`;
+    for (const index of listIndexes(BUSH_COUNT)) {
+      const dot = `M${getPoint(index / (BUSH_COUNT - 1) - 0.5)}h.001`;
+      paths.bushes += dot;
+      if (index % 2 === 1) {
+        const hasFlower = index === 2 * (wallIndex % 4) + 1;
+        paths[hasFlower ? "flowers" : "leaves"] += dot;
+      }
     }
   }
   return paths;
@@ -39,9 +43,9 @@ export const getLawnColor = (theme) => theme.getTint(COLORS.green);
 const Garden = ({ maze, path, cellSize }) => {
   const theme = useTheme();
   const { columnCount, rowCount } = maze;
-  const { hedges, leaves, flowers } = getWallPaths(maze);
+  const { bushes, leaves, flowers } = useMemo(() => getWallPaths(maze), [maze]);
   const trail = getTrailPath(maze, path);
-  const outlineWidth = Math.min(6, Math.max(4, cellSize * 0.07)) / cellSize;
+  const outlineWidth = Math.min(9, Math.max(3.5, cellSize * 0.06)) / cellSize;
   const renderLine = (d, stroke, strokeWidth) => (
     <Path d={d} stroke={stroke} strokeWidth={strokeWidth} />
   );
@@ -60,10 +64,10 @@ const Garden = ({ maze, path, cellSize }) => {
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {renderLine(trail, COLORS.outline, TRAIL_WIDTH + outlineWidth)}
         {renderLine(trail, COLORS.yellow, TRAIL_WIDTH)}
-        {renderLine(hedges, COLORS.outline, HEDGE_WIDTH + outlineWidth)}
-        {renderLine(hedges, COLORS.emerald, HEDGE_WIDTH)}
-        {renderLine(leaves, COLORS.green, HEDGE_WIDTH * 0.4)}
-        {renderLine(flowers, COLORS.pink, HEDGE_WIDTH * 0.62)}
+        {renderLine(bushes, COLORS.outline, BUSH_WIDTH + outlineWidth)}
+        {renderLine(bushes, COLORS.emerald, BUSH_WIDTH)}
+        {renderLine(leaves, COLORS.green, BUSH_WIDTH * 0.3)}
+        {renderLine(flowers, COLORS.pink, BUSH_WIDTH * 0.5)}
       </G>
     </Svg>
   );

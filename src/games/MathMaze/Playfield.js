@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -15,17 +15,19 @@ import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
 import FloatingLabels from "../../components/FloatingLabels";
-import { HINT_PENALTY_MS } from "../../constants/games";
 import { getCellCenter } from "../../engine/cellGeometry";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
+import { useHintPenalty } from "../../engine/useHintPenalty";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import { useFeedback } from "../../hooks/useFeedback";
-import { useScreenSize } from "../../hooks/useScreenSize";
+import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useShake } from "../../hooks/useShake";
+import { useSizeClass } from "../../hooks/useSizeClass";
 import { useStableCallback } from "../../hooks/useStableCallback";
-import { formatMessage } from "../../i18n";
 
+// How long the reason for a block may replace the text of a hint.
+const BLOCK_OVER_HINT_MS = 2500;
 const SIZES = {
   compact: { barHeight: 34, gap: 6, buttonSize: "small", controlsHeight: 46 },
   regular: { barHeight: 54, gap: 14, buttonSize: "medium", controlsHeight: 52 },
@@ -43,20 +45,21 @@ const Playfield = (props) => {
   const { G, ctx, moves, getState } = useTurnBasedGame(createGame, props);
   const { maze, path } = G;
   const playFeedback = useFeedback();
-  const { isTablet, isCompact } = useScreenSize();
+  const sizeClass = useSizeClass();
   const { shakeStyle, startShake } = useShake();
-  const labelsRef = useRef(null);
   const [hint, setHint] = useState(null);
   const [block, setBlock] = useState(null);
 
-  const phoneClass = isCompact ? "compact" : "regular";
-  const { barHeight, gap, buttonSize, controlsHeight } =
-    SIZES[isTablet ? "tablet" : phoneClass];
+  const { barHeight, gap, buttonSize, controlsHeight } = SIZES[sizeClass];
   const layout = getPlayfieldLayout(props.size, {
     aspectRatio: 1,
     headerHeight: useCoachMessageHeight() + gap + barHeight,
     controlsHeight,
   });
+  const { labelsRef, addHintPenalty } = useHintPenalty(
+    props.onTimePenalty,
+    layout
+  );
 
   const reportStep = (previousPath, nextPath) => {
     const feedback = getStepFeedback(maze, previousPath, nextPath);
@@ -108,13 +111,14 @@ const Playfield = (props) => {
   const showHint = useStableCallback(() => {
     setBlock(null);
     setHint(findHint(maze, path));
-    props.onTimePenalty(HINT_PENALTY_MS);
-    labelsRef.current.showLabel({
-      x: layout.boardWidth - 40,
-      y: layout.boardHeight,
-      text: formatMessage("puzzles.hintPenalty"),
-    });
+    addHintPenalty();
   });
+
+  usePausableTimeout(
+    () => setBlock(null),
+    block && hint ? BLOCK_OVER_HINT_MS : null,
+    { restartKey: block }
+  );
 
   const advice = getAdvice(G, { level: props.options.level, block, hint });
 

@@ -50,7 +50,7 @@ const Tile = ({ maze, cell, cellSize, status, mark, onSelect }) => {
   const theme = useTheme();
   const isEndpoint = maze.tiles[cell] === "";
   const size = cellSize * (isEndpoint ? 0.76 : 0.68);
-  const borderWidth = Math.min(3.5, Math.max(2, cellSize * 0.035));
+  const borderWidth = Math.min(5, Math.max(2, cellSize * 0.035));
   const color = isEndpoint
     ? COLORS.orange
     : OPERATOR_COLORS[maze.tiles[cell][0]];

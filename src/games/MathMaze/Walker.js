@@ -65,7 +65,7 @@ const Walker = ({ maze, path, total, cellSize, expression }) => {
     };
   });
 
-  const faceSize = cellSize * 0.92;
+  const faceSize = cellSize * 0.86;
   return (
     <Animated.View
       aria-hidden
@@ -79,7 +79,7 @@ const Walker = ({ maze, path, total, cellSize, expression }) => {
         width={faceSize}
         height={faceSize}
         viewBox={CAT_FACE_VIEW_BOX}
-        style={{ marginTop: -cellSize * 0.09 }}
+        style={{ marginTop: -cellSize * 0.04 }}
       >
         <CatFace expression={expression} hasCrown={expression === "cheering"} />
       </Svg>
@@ -91,7 +91,7 @@ const Walker = ({ maze, path, total, cellSize, expression }) => {
         >
           <Text
             variant="display"
-            size={Math.max(14, cellSize * 0.26)}
+            size={Math.max(14, cellSize * 0.22)}
             color={COLORS.textPrimary}
             numberOfLines={1}
           >
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   },
   badgeRow: {
     alignItems: "center",
-    bottom: -2,
+    bottom: -3,
     position: "absolute",
     width: "200%",
   },

@@ -11,7 +11,7 @@ import Piece from "./Piece";
 import GestureCell from "../../components/GestureCell";
 import PopIn from "../../components/PopIn";
 import Text from "../../components/Text";
-import { COLORS } from "../../constants/colors";
+import { COLORS, mixColors } from "../../constants/colors";
 import { getCellFrame } from "../../engine/cellGeometry";
 import { getColumn, getRow } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
@@ -19,9 +19,14 @@ import { formatMessage } from "../../i18n";
 
 const TOGGLE_FLAG_LABEL = formatMessage("games.minesweeper.toggleFlag");
 
+const FLAGGED_COLOR = mixColors(COLORS.teal, COLORS.white, 0.6);
+// In cell widths; the explosion spills over its neighbours.
+const PIECE_SIZE = 0.86;
+const EXPLOSION_SIZE = 1.5;
+
 const KINDS = {
   covered: { hasCover: true },
-  flagged: { hasCover: true, pieceName: "flag" },
+  flagged: { hasCover: true, pieceName: "flag", color: FLAGGED_COLOR },
   wrongFlag: { hasCover: true, pieceName: "wrongFlag", color: COLORS.pink },
   mine: { hasCover: true, pieceName: "mine", color: COLORS.orange },
   sleepingMine: { hasCover: true, pieceName: "sleepingMine" },
@@ -62,6 +67,7 @@ const Cell = ({
   const row = getRow(grid, cell);
   const { hasCover, hasNumber, pieceName, color } = KINDS[kind];
   const isOverflagged = kind === "overflagged";
+  const isExploded = kind === "explodedMine";
   const coverColor = color ?? palette.coverColors[(column + row) % 2];
   const label = formatMessage(`games.minesweeper.cells.${kind}`, {
     row: row + 1,
@@ -82,6 +88,7 @@ const Cell = ({
         styles.cell,
         getCellFrame(grid, cell, cellSize, cellSize * COVER_INSET),
         hasCover && getCoverStyle(cellSize, coverColor),
+        isExploded && styles.raised,
       ]}
     >
       {kind === "covered" && <View style={styles.shine} />}
@@ -104,7 +111,10 @@ const Cell = ({
           delayMs={pieceDelayMs}
           style={styles.piece}
         >
-          <Piece name={pieceName} size={cellSize * 0.84} />
+          <Piece
+            name={pieceName}
+            size={cellSize * (isExploded ? EXPLOSION_SIZE : PIECE_SIZE)}
+          />
         </PopIn>
       )}
     </GestureCell>
@@ -117,6 +127,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.outline,
     justifyContent: "center",
   },
+  raised: { zIndex: 1 },
   shine: {
     backgroundColor: "#FFFFFFB3",
     borderRadius: 8,
@@ -136,7 +147,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     transform: [{ rotate: "45deg" }],
   },
-  piece: { pointerEvents: "none" },
+  piece: { pointerEvents: "none", position: "absolute" },
 });
 
 export default memo(Cell);

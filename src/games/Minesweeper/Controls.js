@@ -6,7 +6,6 @@ import HintButton from "../../components/HintButton";
 import Key from "../../components/Key";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
-import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
 
 const TOOL_PIECE_NAMES = { dig: "shovel", flag: "flag" };
@@ -19,8 +18,6 @@ const Controls = ({
   onSelectTool,
   onHint,
 }) => {
-  const theme = useTheme();
-
   const renderTool = ([name, pieceName]) => {
     const isSelected = name === tool;
     const label = formatMessage(`games.minesweeper.tools.${name}`);
@@ -56,12 +53,13 @@ const Controls = ({
         aria-label={formatMessage("games.minesweeper.minesLeft", {
           count: remainingMineCount,
         })}
-        style={[styles.counter, { backgroundColor: theme.translucentCard }]}
+        style={styles.counter}
       >
         <Piece name="mine" size={height * 0.58} />
         <Text
           variant="display"
           size={height * 0.42}
+          color={COLORS.textPrimary}
           isCentered
           style={{ minWidth: height * 0.52 }}
         >
@@ -86,12 +84,15 @@ const Controls = ({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 9 },
+  row: { flexDirection: "row", gap: 8 },
   counter: {
     alignItems: "center",
-    borderRadius: 14,
+    backgroundColor: COLORS.surface,
+    borderColor: COLORS.outline,
+    borderRadius: 40,
+    borderWidth: 2.5,
     flexDirection: "row",
-    paddingHorizontal: 5,
+    paddingHorizontal: 4,
   },
   tools: { flex: 1, flexDirection: "row", gap: 4 },
   tool: { alignItems: "stretch", flex: 1, padding: 3 },

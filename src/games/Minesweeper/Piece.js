@@ -7,7 +7,7 @@ const SPIKES_PATH =
   "M0-16V16M-16 0H16M-11.3-11.3L11.3 11.3M11.3-11.3L-11.3 11.3";
 const BURST_PATH =
   "M0-19l5 7l9-3l-1 9l6 6l-7 5l2 10l-9-3l-5 7l-5-7l-9 3l2-10l-7-5l6-6l-1-9l9 3z";
-const CROSS_PATH = "M-11-11L11 11M11-11L-11 11";
+const CROSS_PATH = "M1 1L15 15M15 1L1 15";
 
 const renderFaceLines = (path) => (
   <Path d={path} fill="none" stroke={COLORS.white} strokeWidth={1.7} />
@@ -48,7 +48,7 @@ const DRAWINGS = {
     <G>
       {FLAG}
       <Path d={CROSS_PATH} strokeWidth={7} />
-      <Path d={CROSS_PATH} strokeWidth={3} stroke={COLORS.white} />
+      <Path d={CROSS_PATH} strokeWidth={2.6} stroke={COLORS.white} />
     </G>
   ),
   mine: renderMine(AWAKE_FACE),

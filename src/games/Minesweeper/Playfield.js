@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -25,17 +25,19 @@ import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
 import FloatingLabels from "../../components/FloatingLabels";
-import { HINT_PENALTY_MS } from "../../constants/games";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
+import { useHintPenalty } from "../../engine/useHintPenalty";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import { useFeedback } from "../../hooks/useFeedback";
-import { useScreenSize } from "../../hooks/useScreenSize";
+import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useShake } from "../../hooks/useShake";
+import { useSizeClass } from "../../hooks/useSizeClass";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
 
-const CONTROLS_HEIGHTS = { compact: 48, regular: 56, tablet: 68 };
+const CONTROLS_HEIGHTS = { compact: 48, regular: 56, tablet: 62 };
+const REFUSAL_DURATION_MS = 3000;
 const MIN_LARGE_OPENING_SIZE = 6;
 
 const formatAdvice = ({ key, values }) =>
@@ -43,9 +45,9 @@ const formatAdvice = ({ key, values }) =>
 
 const getLessonAdvice = (board, hint) => ({
   key:
-    hint.kind.endsWith("Safe") || hint.kind === "counter"
-      ? "lessons.dig"
-      : "lessons.flag",
+    hint.kind === "wrongFlag" || hint.mineCells.length > 0
+      ? "lessons.flag"
+      : "lessons.dig",
   values: { reason: formatAdvice(getHintAdvice(board, hint)) },
   expression: "curious",
 });
@@ -60,25 +62,30 @@ const getDigFeedback = (openedCount, result) => {
 const Playfield = (props) => {
   const { G, ctx, moves, getState } = useTurnBasedGame(createGame, props);
   const playFeedback = useFeedback();
-  const { isTablet, isCompact } = useScreenSize();
+  const sizeClass = useSizeClass();
   const { shakeStyle, startShake } = useShake();
-  const labelsRef = useRef(null);
   const [tool, setTool] = useState("dig");
   const [hint, setHint] = useState(null);
   const [refusal, setRefusal] = useState(null);
   const [lastDig, setLastDig] = useState(null);
 
-  const phoneClass = isCompact ? "compact" : "regular";
   const layout = getPlayfieldLayout(props.size, {
     aspectRatio: G.columnCount / G.rowCount,
     headerHeight: useCoachMessageHeight(),
-    controlsHeight: CONTROLS_HEIGHTS[isTablet ? "tablet" : phoneClass],
+    controlsHeight: CONTROLS_HEIGHTS[sizeClass],
   });
+  const { labelsRef, addHintPenalty } = useHintPenalty(
+    props.onTimePenalty,
+    layout
+  );
   const { level } = props.options;
   const result = ctx.gameover?.result;
+  const lessonHint = result ? null : findLessonHint(G, level);
+  const shownHint = result ? null : (hint ?? lessonHint);
 
   const digCell = (board, cell) => {
-    if (listDigTargets(board, cell).length === 0) {
+    const isMarkedMine = shownHint?.mineCells.includes(cell);
+    if (isMarkedMine || listDigTargets(board, cell).length === 0) {
       const advice = getRefusalAdvice(board, cell);
       setRefusal(advice);
       if (advice) {
@@ -133,16 +140,15 @@ const Playfield = (props) => {
   const showHint = useStableCallback(() => {
     setRefusal(null);
     setHint(findHint(G));
-    props.onTimePenalty(HINT_PENALTY_MS);
-    labelsRef.current.showLabel({
-      x: layout.boardWidth - 40,
-      y: layout.boardHeight,
-      text: formatMessage("puzzles.hintPenalty"),
-    });
+    addHintPenalty();
   });
 
-  const lessonHint = result ? null : findLessonHint(G, level);
-  const shownHint = result ? null : (hint ?? lessonHint);
+  usePausableTimeout(
+    () => setRefusal(null),
+    refusal ? REFUSAL_DURATION_MS : null,
+    { restartKey: refusal }
+  );
+
   const getAdvice = () => {
     if (!shownHint) {
       return getPromptAdvice(G, { level, tool, result });
@@ -160,7 +166,7 @@ const Playfield = (props) => {
         <CoachMessage
           message={formatAdvice(advice)}
           expression={advice.expression}
-          isHighlighted={Boolean(shownHint)}
+          isHighlighted={Boolean(shownHint && !refusal)}
         />
       }
       controls={

@@ -5,7 +5,7 @@ export const COVER_INSET = 0.035;
 export const COVER_RADIUS = 0.2;
 
 export const getCoverBorderWidth = (cellSize) =>
-  Math.min(3, Math.max(1.25, cellSize * 0.045));
+  Math.min(4, Math.max(1.25, cellSize * 0.045));
 
 // `numberColors` starts with the colour of 1 and keeps a contrast of 4.5 on both grounds.
 const LIGHT_PALETTE = {

@@ -1,4 +1,4 @@
-import { getFlagSurplus, FLAGGED, OPEN } from "./minefield";
+import { COVERED, FLAGGED, getFlagSurplus, OPEN } from "./minefield";
 import { findHint } from "./solver";
 
 // Advice is `{ key, values, expression }`, with `key` under `games.minesweeper`.
@@ -48,11 +48,17 @@ export const getHintAdvice = (board, hint) => {
   };
 };
 
-/** Explains why digging at `cell` opens nothing; null if it needs no explanation. */
+/**
+ * Explains why a dig at `cell` was refused, or returns null if that is obvious.
+ * A covered cell is refused only while a hint marks it as a mine.
+ */
 export const getRefusalAdvice = (board, cell) => {
   const expression = "surprised";
   if (board.statuses[cell] === FLAGGED) {
     return { key: "refusals.flagged", expression };
+  }
+  if (board.statuses[cell] === COVERED) {
+    return { key: "refusals.markedMine", expression };
   }
   const value = board.values[cell];
   const surplus = getFlagSurplus(board, cell);

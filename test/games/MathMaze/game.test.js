@@ -6,6 +6,7 @@ import {
   getBlockReason,
   getTotal,
   isValidPath,
+  listOpenNeighbors,
 } from "../../../src/games/MathMaze/maze";
 
 const playPath = (maze, path) => {
@@ -42,6 +43,14 @@ test.each([[[0, 1, 2, 5, 8]], [[0, 3, 6, 7, 8]]])(
     expect(ctx.gameover.result).toBe("win");
   }
 );
+
+test("a move keeps the identity of the maze, which memoised tiles compare", () => {
+  const client = createGameClient(createGame({ level: 1, seed: 1 }), 1);
+  const { maze } = client.store.getState().G;
+  const [cell] = listOpenNeighbors(maze, maze.startCell);
+  client.moves.setPath([maze.startCell, cell]);
+  expect(client.store.getState().G.maze).toBe(maze);
+});
 
 test("the target total away from Exit does not win", () => {
   expect(playPath(SAMPLE_MAZE, [0, 1, 4, 5]).ctx.gameover).toBeUndefined();

@@ -46,7 +46,8 @@ export default {
     win: "Exactly %{target}! The fish is yours.",
   },
   lessons: {
-    start: "Drag me onto a tile next to me, or tap it. I start with %{total}.",
+    start:
+      "Drag me onto a tile, or tap it. Get me to Exit with exactly %{target}!",
     firstStep:
       "Each tile changes my number. Now I have %{total}, and Exit needs %{target}.",
     undo: "Now I have %{total}. Wrong way? Drag me back to undo.",

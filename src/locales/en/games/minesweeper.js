@@ -41,9 +41,10 @@ export default {
   },
   lessons: {
     dig: "%{reason} Tap to dig!",
-    flag: "%{reason} Press and hold to flag!",
+    flag: "%{reason} Hold to flag!",
   },
   refusals: {
+    markedMine: "Careful, that is a mine! Press and hold it to plant a flag.",
     flagged: "That square has a flag. Hold it to take the flag off.",
     tooFewFlags: {
       one: "This %{value} needs one more flag next to it first.",
@@ -60,9 +61,9 @@ export default {
         "The ringed %{value} has all its flags, so the marked squares are safe.",
     },
     singleMine: {
-      one: "The ringed %{value} needs a mine, and only the marked square is left.",
+      one: "The ringed %{value} needs a mine next to it, and only the marked square is left.",
       other:
-        "The ringed %{value} needs %{count} mines, and only the marked squares are left.",
+        "The ringed %{value} needs %{count} more mines, and only the marked squares are left.",
     },
     pairSafe: {
       one: "The mines that one ringed number needs also fill the other, so the marked square is safe.",

@@ -1,0 +1,25 @@
+import { createLevelProgress } from "../../dev/sampleRecords";
+import { createTurnBasedSave } from "../../dev/sampleSaves";
+
+/** Continues, on the fake clock, a save of `level` with `fields` replaced in its G. */
+export const continueLevel = async (
+  app,
+  { gameId, createGame },
+  level,
+  fields
+) => {
+  const options = { level, seed: 1 };
+  const savedGame = createTurnBasedSave(createGame(options), fields, {
+    options,
+  });
+  await app.open(`/game/${gameId}`, {
+    hasFakeClock: true,
+    records: {
+      levelProgress: [createLevelProgress(gameId, level)],
+      [`savedGame.${gameId}`]: savedGame,
+    },
+  });
+  await app.tapButton("Continue");
+  await app.playfield.waitFor();
+  await app.waitForRender();
+};
