@@ -6,6 +6,9 @@ import { getCellCenter, getOutlinePath, getStarPath } from "./geometry";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 
+// More dashed cells than this would hide the pattern of an elimination.
+const MAX_DASHED_CELL_COUNT = 4;
+
 /** Outlines the units of `hint` and marks its cells; `hasVeil` also fades the other cells. */
 const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
   const theme = useTheme();
@@ -23,6 +26,10 @@ const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
   const isAboutUnits = hint.technique !== "nakedSingle";
   const unitCells = isAboutUnits ? units.flatMap((unit) => unit.cells) : [];
   const crossedCells = elimination?.cells ?? [];
+  const dashedCells =
+    elimination && blockingCells.length > MAX_DASHED_CELL_COUNT
+      ? []
+      : blockingCells;
   const involvedCells = [
     ...new Set([
       ...unitCells,
@@ -55,7 +62,7 @@ const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
         getOutlinePath(metrics, unitCells, highlightInset, radius)
       )}
       <Path
-        d={getCellsPath(blockingCells, lineWidth)}
+        d={getCellsPath(dashedCells, lineWidth)}
         fill="none"
         stroke={theme.text}
         strokeWidth={lineWidth * 0.8}

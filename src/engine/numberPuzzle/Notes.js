@@ -6,11 +6,24 @@ import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 
+const MAX_ENLARGED_COUNT = 2;
+
+const getEnlargedSlot = (cellSize, index, count) => {
+  const size = cellSize * (count === 1 ? 0.4 : 0.32);
+  const offset = (index - (count - 1) / 2) * size * 1.25;
+  return { size, x: cellSize / 2 + offset, y: cellSize / 2 };
+};
+
 /** The small numbers of an empty cell: notes, a hint's values on discs, and crossed-out values. */
 const Notes = ({ cellSize, maxValue, noteMask, hintMask, crossedMask }) => {
   const theme = useTheme();
-  return listValues(noteMask | hintMask | crossedMask).map((value) => {
-    const { size, x, y } = getNoteSlot(cellSize, maxValue, value);
+  const values = listValues(noteMask | hintMask | crossedMask);
+  // A hint's values are easier to read enlarged; notes keep their fixed slots.
+  const isEnlarged = noteMask === 0 && values.length <= MAX_ENLARGED_COUNT;
+  return values.map((value, index) => {
+    const { size, x, y } = isEnlarged
+      ? getEnlargedSlot(cellSize, index, values.length)
+      : getNoteSlot(cellSize, maxValue, value);
     const isHinted = hasValue(hintMask, value);
     const isCrossed = hasValue(crossedMask, value);
     const color = isCrossed ? theme.error : theme.text;

@@ -84,10 +84,10 @@ const Baskets = ({ puzzle, metrics }) => {
       {[...new Set(colors)].map(renderBaskets)}
       <Path
         d={joinPaths((cells) =>
-          getDividerPath(metrics, cells, cellSize * 0.17)
+          getDividerPath(metrics, cells, cellSize * 0.14)
         )}
         stroke={theme.text}
-        strokeOpacity={0.28}
+        strokeOpacity={0.36}
         strokeWidth={lineWidth * 0.6}
         strokeLinecap="round"
       />

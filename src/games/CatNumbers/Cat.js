@@ -32,19 +32,22 @@ const BREEDS = {
     ),
   },
   3: {
-    furColor: "#9C95B8",
-    markings: renderPatch(
-      "M0-17Q-4-4-8 5Q-20 8-22 19Q-14 25.5 0 25.5T22 19Q20 8 8 5Q4-4 0-17z",
-      COLORS.white
+    furColor: COLORS.gray,
+    markings: (
+      <G>
+        {renderPatch(
+          "M0-17Q-4-4-8 5Q-20 8-22 19Q-14 25.5 0 25.5T22 19Q20 8 8 5Q4-4 0-17z",
+          COLORS.white
+        )}
+        <Path
+          d="M-20.5-1a8.5 8.5 0 1 0 17 0a8.5 8.5 0 1 0-17 0M3.5-1a8.5 8.5 0 1 0 17 0a8.5 8.5 0 1 0-17 0M-3.5-2h7M-20.5-2l-5-2M20.5-2l5-2"
+          fill={COLORS.white}
+          stroke={COLORS.cobalt}
+          strokeWidth={2.6}
+        />
+      </G>
     ),
-    accessory: (
-      <Path
-        d="M-20.5 0a8.5 8.5 0 1 0 17 0a8.5 8.5 0 1 0-17 0M3.5 0a8.5 8.5 0 1 0 17 0a8.5 8.5 0 1 0-17 0M-3.5-1h7M-20.5-1l-6-2M20.5-1l6-2"
-        fill="none"
-        stroke={COLORS.outline}
-        strokeWidth={2}
-      />
-    ),
+    eyelidColors: [COLORS.white, COLORS.white],
   },
   4: {
     furColor: COLORS.yellow,
@@ -58,7 +61,7 @@ const BREEDS = {
   },
   5: {
     furColor: COLORS.brown,
-    leftEyelidColor: CREAM,
+    eyelidColors: [CREAM, COLORS.brown],
     markings: renderPatch(
       "M-25.5-6l-1-25q.5-2 2.5-1L-9.5-20.5Q0-12-2 2Q-6 16-25.5 15Q-31 6-25.5-6z",
       CREAM
@@ -81,12 +84,12 @@ const Cat = ({ value, expression }) => {
 
 /** Closed eyes that cover the open eyes of the same cat. */
 export const Eyelids = ({ value }) => {
-  const { furColor, leftEyelidColor = furColor } = BREEDS[value];
+  const { furColor, eyelidColors = [furColor, furColor] } = BREEDS[value];
   const getLidPath = (x) => `M${x - 5} 0a5 6 0 1 0 10 0a5 6 0 1 0-10 0`;
   return (
     <G>
-      <Path d={getLidPath(-12)} fill={leftEyelidColor} />
-      <Path d={getLidPath(12)} fill={furColor} />
+      <Path d={getLidPath(-12)} fill={eyelidColors[0]} />
+      <Path d={getLidPath(12)} fill={eyelidColors[1]} />
       <Path
         d="M-16.5 1q4.5 3 9 0M7.5 1q4.5 3 9 0"
         fill="none"

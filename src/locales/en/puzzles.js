@@ -9,7 +9,7 @@ export default {
   board: "Puzzle",
   notesPrompt: "Notes are on. Jot down the numbers that might fit a square.",
   tutorialDone: "You've got it! Fill the rest, and tap Hint if you get stuck.",
-  repeatedValue: "Oops! A %{unit} can have only one %{value}.",
+  repeatedValue: "Oops! Two %{value}s can't share a %{unit}.",
   units: { basket: "basket", box: "box", row: "row", column: "column" },
   completed: {
     basket: "Purr-fect!",

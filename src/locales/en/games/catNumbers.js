@@ -12,8 +12,8 @@ export default {
   ],
   prompt: "Tap an empty square, then pick a cat for it.",
   basketSize: {
-    one: "This basket has just 1 square, so it holds cat 1.",
-    other: "This basket has %{count} squares, so it holds cats 1 to %{count}.",
+    one: "This tiny basket holds just cat 1.",
+    other: "This basket holds cats 1 to %{count}.",
   },
   givenSelected: "Cats with a dark badge stay put. Tap an empty square.",
   touchingValues: "Hiss! Two %{value}s can't touch, not even at a corner.",
