@@ -49,12 +49,14 @@ test("the preview follows the finger, and the disc drops where it lifts", async 
   await app.touch.pressFinger(await app.getBoardPoint(0.1, 0.5));
   await expect(app.page.getByTestId("column-preview")).toBeVisible();
   await app.touch.moveFinger(await app.getBoardPoint(0.77, 0.5));
-  await app.captureScreen("connect4-preview");
   await app.touch.releaseFinger();
 
   await expect(app.getButton("Column 6, from the bottom: Red")).toBeVisible();
   await expect(app.getButton("Column 1, empty")).toBeVisible();
   await expect(app.page.getByTestId("column-preview")).toBeHidden();
+
+  await app.touch.pressFinger(await app.getBoardPoint(0.23, 0.5));
+  await app.captureScreen("connect4-preview");
 });
 
 test("a full column costs no turn, and two players keep a tally", async ({

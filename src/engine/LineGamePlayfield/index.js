@@ -58,9 +58,11 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
     { isPaused: props.isPaused }
   );
 
-  const actions = (!isSolo || definition.hasSoloRounds) && (
+  const hasRounds = !isSolo || definition.hasSoloRounds;
+  const renderActions = (buttonSize) => (
     <>
       <FinishButton
+        size={buttonSize}
         isDisabled={isOver || (G.roundNumber === 1 && !outcome)}
         onPress={moves.finish}
         style={styles.finish}
@@ -69,7 +71,7 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
         label={formatMessage(`${scope}.nextRound`)}
         icon="play"
         color={COLORS.yellow}
-        size="small"
+        size={buttonSize}
         feedback="start"
         isDisabled={isOver || !outcome}
         onPress={() => isRenderCurrent() && moves.startNextRound()}
@@ -102,7 +104,7 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
         isSolo,
         scope,
       })}
-      actions={actions}
+      renderActions={hasRounds ? renderActions : null}
       overlay={<FloatingLabels ref={labelsRef} />}
       onMove={(move) => playTurn(() => moves.playMove(move))}
     />

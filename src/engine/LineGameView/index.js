@@ -2,12 +2,15 @@ import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import RoundStatus from "./RoundStatus";
+import CoachMessage, {
+  useCoachMessageHeight,
+} from "../../components/CoachMessage";
 import PlayerBadges, {
   PLAYER_BADGES_HEIGHT,
   PLAYER_EMBLEM_SIZE,
 } from "../../components/PlayerBadges";
 import PopIn from "../../components/PopIn";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
@@ -16,16 +19,15 @@ import { formatMessage } from "../../i18n";
 import { getPlayfieldLayout } from "../layout";
 import PlayfieldLayout from "../PlayfieldLayout";
 
-const ACTION_GAP = 10;
+const ACTION_GAP = 12;
 const NO_CELLS = [];
-
-const getControlHeights = ({ isCompact, isTablet }) => {
-  if (isTablet) {
-    return { statusHeight: 96, actionHeight: 60 };
-  }
-  return isCompact
-    ? { statusHeight: 46, actionHeight: 46 }
-    : { statusHeight: 76, actionHeight: 52 };
+const SIZES = {
+  compact: { emblemSize: 28, buttonSize: "small", actionHeight: 46 },
+  regular: {
+    emblemSize: PLAYER_EMBLEM_SIZE,
+    buttonSize: "medium",
+    actionHeight: 54,
+  },
 };
 
 const getCaption = (winCount, turnCaption) =>
@@ -37,7 +39,7 @@ const getCaption = (winCount, turnCaption) =>
  * - `boardKit` is the game's boardKit.js.
  * - `players` lists `{ number, name, winCount }` in display order.
  * - `status` is `{ message, expression }`.
- * - `actions` fills a row of buttons; without it the board takes that room.
+ * - `renderActions(buttonSize)` fills a row of buttons; without it the board takes that room.
  * - `overlay` is drawn with its origin at the centre of the last move.
  *
  * `onMove(move)` is called only with a legal move, and only while `canMove`.
@@ -54,19 +56,29 @@ const LineGameView = ({
   canMove,
   players,
   status,
-  actions,
+  renderActions,
   overlay,
   onMove,
 }) => {
   const { Board, Piece, rules, aspectRatio, moveFeedback } = boardKit;
   const playFeedback = useFeedback();
   const { shakeStyle, startShake } = useShake();
-  const { statusHeight, actionHeight } = getControlHeights(useScreenSize());
+  const statusHeight = useCoachMessageHeight();
+  const { emblemSize, buttonSize, actionHeight } = useScreenSize().isCompact
+    ? SIZES.compact
+    : SIZES.regular;
   const layout = getPlayfieldLayout(size, {
     aspectRatio,
     headerHeight: PLAYER_BADGES_HEIGHT,
-    controlsHeight: statusHeight + (actions ? ACTION_GAP + actionHeight : 0),
+    controlsHeight:
+      statusHeight + (renderActions ? ACTION_GAP + actionHeight : 0),
   });
+
+  // This follows CoachMessage's own announcement, which VoiceOver then drops.
+  useAnnouncement(
+    lastCell !== null &&
+      `${boardKit.describeMove(board, lastCell)}. ${status.message}`
+  );
 
   const soundedCellRef = useRef(lastCell);
   useEffect(() => {
@@ -100,7 +112,7 @@ const LineGameView = ({
         ),
         emblem: (
           <View role="img" aria-label={boardKit.getPieceName(number)}>
-            <Piece playerNumber={number} size={PLAYER_EMBLEM_SIZE} />
+            <Piece playerNumber={number} size={emblemSize} />
           </View>
         ),
       }))}
@@ -109,16 +121,10 @@ const LineGameView = ({
 
   const controls = (
     <View style={styles.controls}>
-      <RoundStatus
-        {...status}
-        height={statusHeight}
-        moveDescription={
-          lastCell === null ? null : boardKit.describeMove(board, lastCell)
-        }
-      />
-      {actions && (
+      <CoachMessage {...status} isHighlighted={Boolean(outcome)} />
+      {renderActions && (
         <View style={[styles.actions, { height: actionHeight }]}>
-          {actions}
+          {renderActions(buttonSize)}
         </View>
       )}
     </View>

@@ -12,21 +12,30 @@ import { OUTLINE_WIDTH } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
 // How far the strike passes each end cell's centre, as a share of the line.
-const STRIKE_OVERSHOOT = 0.15;
+const STRIKE_OVERSHOOT = 0.17;
+const MARK_RATIO = 0.86;
+
+const getCellBounds = (cell, boardWidth) => {
+  const size = getCellSize(boardWidth);
+  const { left, top } = getCellCenter(cell, boardWidth);
+  return {
+    height: size,
+    left: left - size / 2,
+    top: top - size / 2,
+    width: size,
+  };
+};
 
 const Cell = memo(function Cell({
   cell,
   value,
-  isLast,
   isWinning,
-  isDimmed,
   canMove,
   boardWidth,
   onMove,
 }) {
   const theme = useTheme();
   const size = getCellSize(boardWidth);
-  const { left, top } = getCellCenter(cell, boardWidth);
   const restingColor = theme.isDark ? theme.card : COLORS.surface;
   return (
     <Pressable
@@ -39,25 +48,11 @@ const Cell = memo(function Cell({
         {
           backgroundColor: isWinning ? COLORS.green : restingColor,
           borderRadius: size * 0.18,
-          height: size,
-          left: left - size / 2,
-          top: top - size / 2,
-          width: size,
         },
+        getCellBounds(cell, boardWidth),
         pressed && styles.pressed,
       ]}
-    >
-      {value !== 0 && (
-        <View style={isDimmed && styles.dimmed}>
-          <Mark
-            playerNumber={value}
-            size={size * 0.86}
-            isAnimated={isLast}
-            isHappy={isWinning}
-          />
-        </View>
-      )}
-    </Pressable>
+    />
   );
 });
 
@@ -74,7 +69,7 @@ const Strike = ({ cells, boardWidth }) => {
           d={`M${formatPoint(-STRIKE_OVERSHOOT)}L${formatPoint(1 + STRIKE_OVERSHOOT)}`}
           length={Math.hypot(deltaX, deltaY) * (1 + 2 * STRIKE_OVERSHOOT)}
           color={COLORS.white}
-          width={boardWidth * 0.022}
+          width={boardWidth * 0.05}
           outlineWidth={OUTLINE_WIDTH}
           isAnimated
           delayMs={DRAW_DURATION_MS}
@@ -98,15 +93,33 @@ const Board = ({ board, lastCell, winningCells, canMove, width, onMove }) => {
           key={cell}
           cell={cell}
           value={value}
-          isLast={cell === lastCell}
           isWinning={winningCells.includes(cell)}
-          isDimmed={hasWinner && !winningCells.includes(cell)}
           canMove={canMove}
           boardWidth={width}
           onMove={onMove}
         />
       ))}
       {hasWinner && <Strike cells={winningCells} boardWidth={width} />}
+      {board.map(
+        (value, cell) =>
+          value !== 0 && (
+            <View
+              key={cell}
+              style={[
+                styles.mark,
+                getCellBounds(cell, width),
+                hasWinner && !winningCells.includes(cell) && styles.dimmed,
+              ]}
+            >
+              <Mark
+                playerNumber={value}
+                size={getCellSize(width) * MARK_RATIO}
+                isAnimated={cell === lastCell}
+                isHappy={winningCells.includes(cell)}
+              />
+            </View>
+          )
+      )}
     </View>
   );
 };
@@ -114,14 +127,18 @@ const Board = ({ board, lastCell, winningCells, canMove, width, onMove }) => {
 const styles = StyleSheet.create({
   board: { flex: 1 },
   cell: {
-    alignItems: "center",
     borderColor: COLORS.outline,
     borderWidth: OUTLINE_WIDTH,
-    justifyContent: "center",
     position: "absolute",
   },
   pressed: { transform: [{ scale: 0.94 }] },
-  dimmed: { opacity: 0.45 },
+  mark: {
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+    position: "absolute",
+  },
+  dimmed: { opacity: 0.55 },
   strike: { inset: 0, pointerEvents: "none", position: "absolute" },
 });
 
