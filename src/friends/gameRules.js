@@ -16,5 +16,3 @@ export const GAME_RULES = {
     isLayoutValid: (board) => !hasFloatingDisc(board),
   },
 };
-
-export const FRIENDS_GAME_IDS = Object.keys(GAME_RULES);

@@ -1,5 +1,8 @@
-import { FRIENDS_GAME_IDS } from "./gameRules";
 import { parsePlayerName } from "./playerName";
+
+// Not derived from GAME_RULES: the LanLink imports this file at launch, and
+// launch must evaluate no rules.
+const FRIENDS_GAME_IDS = ["tictactoe", "connect4"];
 
 export const PROTOCOL_VERSION = 1;
 
