@@ -1,3 +1,5 @@
+import { FRIENDS_SCENARIOS } from "./friendsScenarios";
+import { createFriendsServices } from "./friendsServices";
 import { SCENARIOS } from "./scenarios";
 import { createAudio } from "../src/services/audio";
 import { createSeed } from "../src/services/seed";
@@ -52,6 +54,7 @@ export const createPreviewServices = async (searchParams) => {
     await loadScenario(scenario);
   }
   return {
+    ...createFriendsServices(FRIENDS_SCENARIOS[scenario]),
     audio: searchParams.has("mute") ? { playSound: () => {} } : createAudio(),
     backButton: createBackButton(),
     createSeed: seed ? createSeedSequence(Number(seed)) : createSeed,

@@ -1,6 +1,8 @@
+import { FRIENDS_SCENARIOS } from "./friendsScenarios";
 import {
   createBest,
   createLevelProgress,
+  createPreferences,
   createSavedGame,
   createStreakRecords,
 } from "./sampleRecords";
@@ -29,6 +31,13 @@ const createProgressRecords = async () => {
   };
 };
 
+const createPlayerRecords = () => ({
+  preferences: createPreferences({
+    playerName: "Leo",
+    playerId: "b3f1c9d2-5a47-4e80-9c16-7d2e8f0a4b63",
+  }),
+});
+
 /** The stored records that each `?scenario=` starts from. */
 export const SCENARIOS = {
   fresh: () => ({}),
@@ -41,6 +50,9 @@ export const SCENARIOS = {
       createLevelProgress(game.id, game.levelCount)
     ),
   }),
+  ...Object.fromEntries(
+    Object.keys(FRIENDS_SCENARIOS).map((name) => [name, createPlayerRecords])
+  ),
   "broken-save": () => ({
     "savedGame.2048": createSavedGame({ clientState: {} }),
   }),

@@ -3,6 +3,8 @@ import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
 import { createMemoryStorage } from "./memoryStorage";
+import { createFakeLan } from "../../dev/fakeLanLink";
+import { createFakeNetwork } from "../../dev/fakeNetwork";
 import AppProviders from "../../src/AppProviders";
 
 const createBackButton = () => {
@@ -51,6 +53,8 @@ export const renderApp = async (
     backButton: createBackButton(),
     createSeed: () => nextSeed++,
     haptics: { playHaptic: jest.fn() },
+    lanLink: createFakeLan().createLink(),
+    network: createFakeNetwork({ onOpenSettings: jest.fn() }),
     storage: createMemoryStorage(records),
     ...overrides,
   };
