@@ -63,6 +63,7 @@ test("Whack-a-Mole takes two fingers at once and plays to Result", async ({
   await app.tapButton("Continue");
   await app.playfield.waitFor();
   await app.advanceTime(COUNTDOWN_MS);
+  await app.captureScreen("whackamole-play");
   const [firstPoint, secondPoint, thirdPoint] = await listHolePoints(
     app,
     /, mole$/
@@ -76,10 +77,10 @@ test("Whack-a-Mole takes two fingers at once and plays to Result", async ({
   await app.touch.releaseFinger(2);
   await app.advanceTime(100);
   await expect(app.getText("990")).toBeVisible();
-  await app.captureScreen("whackamole-play");
 
   await app.advanceTime(2700);
   await expect(app.getText("Time's up!")).toBeVisible();
+  await app.captureScreen("whackamole-end");
   await app.waitForResult();
   await expect(app.getText("You bonked 43 moles.")).toBeVisible();
   await app.captureScreen("whackamole-result");

@@ -75,7 +75,10 @@ const listFenceLayers = ({ width, top }, theme) => {
 const listLawnLayers = (units, theme) => {
   const { width, top, cellWidth, cellHeight } = units;
   const centers = listHoleCenters(units);
-  const stripes = [1, 3].map((row) => ({ x: 0, y: top + row * cellHeight }));
+  const stripes = [0, 2].map((row) => ({
+    x: 0,
+    y: top - 4 + row * cellHeight,
+  }));
   const gaps = centers
     .filter((_, index) => getColumn(GRID, index) > 0)
     .map(({ x, y }, index) => ({
@@ -130,8 +133,8 @@ export const GardenBack = memo(function GardenBack({ metrics }) {
     >
       <View style={styles.clip}>
         {renderLayers(units, [
-          ...listFenceLayers(units, theme),
           ...listLawnLayers(units, theme),
+          ...listFenceLayers(units, theme),
         ])}
       </View>
     </Panel>

@@ -1,16 +1,16 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { GRID } from "./game";
 import { getHoleCenter, getPose } from "./geometry";
 import Occupant from "./Occupant";
+import GestureCell from "../../components/GestureCell";
 import { getColumn, getRow } from "../../engine/grid";
 import { formatMessage } from "../../i18n";
 
 // The front of the mound hides the edge at which the occupant is clipped.
 const VISIBLE_HEIGHT_RATIO = 0.89;
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
 const Motion = ({ state, holeIndex, size, children }) => {
   const style = useAnimatedStyle(() => {
@@ -39,17 +39,14 @@ const Hole = ({ state, metrics, holeIndex, kind, isHit, onTap }) => {
   const column = getColumn(GRID, holeIndex);
   const contentName = kind && isHit ? "hit" : (kind ?? "empty");
   return (
-    <View
-      accessible
-      role="button"
-      aria-label={formatMessage(`games.whackamole.holes.${contentName}`, {
+    <GestureCell
+      label={formatMessage(`games.whackamole.holes.${contentName}`, {
         position: formatMessage("common.cellPosition", {
           row: row + 1,
           column: column + 1,
         }),
       })}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onTap({ holeIndex, x, y })}
+      onActivate={() => onTap({ holeIndex, x, y })}
       style={[
         styles.hole,
         {
@@ -65,7 +62,7 @@ const Hole = ({ state, metrics, holeIndex, kind, isHit, onTap }) => {
           <Occupant kind={kind} isHit={isHit} variant={row + column} />
         </Motion>
       )}
-    </View>
+    </GestureCell>
   );
 };
 

@@ -8,7 +8,7 @@ import { createShape, createStroke } from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
 import { convertMsToSteps } from "../../engine/timestep";
 
-const SWING_STEPS = convertMsToSteps(260);
+const SWING_STEPS = convertMsToSteps(320);
 const REBOUND_DEGREES = 40;
 
 const LAYERS = [

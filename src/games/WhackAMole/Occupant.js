@@ -37,7 +37,7 @@ const FACES = {
     ...OPEN_EYES,
   ],
   dizzy: [
-    createStroke("M-16 37l8 8m0-8l-8 8M8 37l8 8m0-8l-8 8", 2.8),
+    createStroke("M-17 36l9 5l-9 4M17 36l-9 5l9 4", 2.8),
     createShape(formatStar(-32, 22) + formatStar(31, 15), COLORS.yellow, 2),
   ],
 };

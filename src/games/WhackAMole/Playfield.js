@@ -52,7 +52,7 @@ const Playfield = (props) => {
 
   const showLabel = (holeIndex, text, color) => {
     const { x, y } = getHoleCenter(metrics, holeIndex);
-    const top = y - metrics.holeSize * 0.4;
+    const top = y - metrics.holeSize * 0.55;
     labelsRef.current?.showLabel({ x, y: top, text, color });
   };
 

@@ -32,7 +32,7 @@ const Meter = ({ label, icon, value, isValueAnimated, height, children }) => (
         variant="display"
         size={height * 0.46}
         isCentered
-        style={{ width: height * 0.62 }}
+        style={{ width: height * 0.66 }}
       >
         {value}
       </Text>
@@ -106,22 +106,26 @@ const ComboMeter = memo(function ComboMeter({ comboCount, height }) {
 
 const RoundMeters = ({ state, secondsLeft, comboCount, layout }) => (
   <View style={[styles.meters, !layout.hasSidePanel && styles.row]}>
-    <TimeMeter
-      state={state}
-      secondsLeft={secondsLeft}
-      height={layout.headerHeight}
-    />
-    <ComboMeter comboCount={comboCount} height={layout.headerHeight} />
+    <View style={!layout.hasSidePanel && styles.half}>
+      <TimeMeter
+        state={state}
+        secondsLeft={secondsLeft}
+        height={layout.headerHeight}
+      />
+    </View>
+    <View style={!layout.hasSidePanel && styles.half}>
+      <ComboMeter comboCount={comboCount} height={layout.headerHeight} />
+    </View>
   </View>
 );
 
 const styles = StyleSheet.create({
   meters: { columnGap: 12, rowGap: 22 },
   row: { flexDirection: "row" },
+  half: { flex: 1 },
   meter: {
     alignItems: "center",
     flexDirection: "row",
-    flexGrow: 1,
     gap: 4,
     paddingLeft: 8,
     paddingRight: 12,

@@ -7,7 +7,7 @@ export default {
     "Tapping an empty hole ends your combo.",
     "Bonking the cat ends it too, and costs 30 points.",
   ],
-  startPrompt: "Tap the moles, not the cat!",
+  startPrompt: "Tap the moles,\nnot the cat!",
   holes: {
     empty: "%{position}, empty",
     mole: "%{position}, mole",
