@@ -87,7 +87,8 @@ test("a slanted flick keeps the column, and the 15th row unlocks the next level"
   expect(await app.readRecord("levelProgress")).toMatchObject([
     { gameId: "fallingblocks", highestUnlocked: 2 },
   ]);
-  await app.captureScreen("fallingblocks-clear");
+  await app.advanceTime(900);
+  await app.captureScreen("fallingblocks-level-complete");
 });
 
 test("one finger holds a key while another taps the well", async ({ app }) => {

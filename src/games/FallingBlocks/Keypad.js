@@ -76,7 +76,7 @@ const Keypad = ({ controller, height, isSingleRow, iconSize }) => {
 };
 
 const styles = StyleSheet.create({
-  keypad: { flexDirection: "row", gap: 16 },
+  keypad: { flexDirection: "row", gap: 16, paddingTop: 4 },
   arrows: { flex: 3, gap: 8 },
   actions: { flex: 2, gap: 8 },
   row: { flex: 1, flexDirection: "row", gap: 8 },

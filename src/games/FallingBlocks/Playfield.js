@@ -32,8 +32,8 @@ const getKeypadProps = ({ isCompact, isTablet, isLandscape }) => {
       : { height: 88, isSingleRow: true, iconSize: 42 };
   }
   return isCompact
-    ? { height: 52, isSingleRow: true, iconSize: 28 }
-    : { height: 140, isSingleRow: false, iconSize: 32 };
+    ? { height: 54, isSingleRow: true, iconSize: 28 }
+    : { height: 148, isSingleRow: false, iconSize: 32 };
 };
 
 const Playfield = (props) => {

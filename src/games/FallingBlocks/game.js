@@ -67,7 +67,11 @@ const dealType = (state) => {
 };
 
 const setPiece = (state, type) => {
-  state.piece = createPiece(type);
+  const piece = createPiece(type);
+  // A blocked piece enters one row higher, so that the top row can fill.
+  state.piece = canFit(state.rows, piece)
+    ? piece
+    : { ...piece, y: piece.y - 1 };
   state.lowestY = state.piece.y;
   state.fallStep = 0;
   state.lockStep = 0;
@@ -128,7 +132,8 @@ const lockPiece = (state, piece, feedbackName) => {
   if (fullRowIndexes.length > 0) {
     state.spawnStepsLeft = CLEAR_STEPS;
     startClearEffect(state, fullRowIndexes);
-  } else if (listPieceCells(piece).some(({ y }) => y < 0)) {
+  }
+  if (listPieceCells(piece).some(({ y }) => y < 0)) {
     finishGame(state);
   }
 };

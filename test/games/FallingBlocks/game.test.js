@@ -218,6 +218,21 @@ describe("level and end", () => {
     expect(listEvents(state, "end")).toHaveLength(1);
   });
 
+  test("a piece enters one row higher when only the top row is free", () => {
+    const rows = createRows(Array(17).fill(ROW_WITH_GAP));
+    const state = createState({ rows, piece: null, queue: [..."OTSZ"] });
+    expect(runSteps(rules, state, 1)).toMatchObject({
+      isOver: false,
+      piece: { type: "O", y: -1 },
+    });
+  });
+
+  test("a piece that locks above the well ends the game", () => {
+    const rows = createRows(Array(17).fill(ROW_WITH_GAP));
+    const state = createState({ rows, piece: { ...LANDED_SQUARE, y: -1 } });
+    expect(runCommands(state, "drop").isOver).toBe(true);
+  });
+
   test("a scripted player completes the last level and plays on", () => {
     const state = createState({}, { level: 15 });
     while (!state.isOver && state.lineCount < 20) {

@@ -10,7 +10,7 @@ export default {
     "Swipe up or tap Hold to keep a piece for later.",
     "Clear several rows at once, or with piece after piece, for a bonus.",
   ],
-  startPrompt: "Drag to move, tap to turn",
+  startPrompt: "Drag to move,\ntap to turn",
   wellLabel: "The well of falling pieces",
   rotate: "Turn",
   drop: "Drop",
