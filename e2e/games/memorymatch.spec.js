@@ -2,11 +2,11 @@ import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { createGame } from "../../src/games/MemoryMatch/game";
 import { PICTURE_IDS } from "../../src/games/MemoryMatch/pictures";
+import { listCenters } from "../support/centers";
 import { expect, test } from "../support/fixtures";
 
-const FLIP_MS = 600;
-
-const getCards = (app) => app.playfield.getByRole("button");
+// Long enough for the flip and the floating label, but not for a mismatch to hide.
+const FLIP_MS = 950;
 
 const getFaceDownCards = (app) =>
   app.playfield.getByRole("button", {
@@ -14,8 +14,9 @@ const getFaceDownCards = (app) =>
   });
 
 const flipCards = async (app, cardIndexes) => {
+  const points = await listCenters(app.playfield.getByRole("button"));
   for (const cardIndex of cardIndexes) {
-    await getCards(app).nth(cardIndex).tap();
+    await app.touch.tapPoint(points[cardIndex]);
   }
   await app.advanceTime(FLIP_MS);
 };
@@ -29,6 +30,7 @@ const listPairs = ({ cards }) =>
 test("Memory Match plays from Game Detail to Result", async ({ app }) => {
   await app.startGame("memorymatch", { hasFakeClock: true });
   await expect(getFaceDownCards(app)).toHaveCount(6);
+  await app.advanceTime(400);
   await app.captureScreen("memorymatch-start");
 
   await flipCards(app, [0]);
@@ -38,9 +40,10 @@ test("Memory Match plays from Game Detail to Result", async ({ app }) => {
   await flipCards(app, [pairs[2][0]]);
   await expect(getFaceDownCards(app)).toHaveCount(5);
 
-  await flipCards(app, [pairs[2][1], pairs[0][0], pairs[1][0]]);
+  await flipCards(app, [pairs[2][1], pairs[0][0]]);
   await app.captureScreen("memorymatch-play");
-  await app.advanceTime(1300);
+  await flipCards(app, [pairs[1][0]]);
+  await app.advanceTime(500);
   await expect(getFaceDownCards(app)).toHaveCount(4);
 
   await flipCards(app, [...pairs[0], ...pairs[1]]);
@@ -73,9 +76,11 @@ test("two players continue the last level and the one with more pairs wins", asy
     },
   });
   await app.tapButton("Continue");
+  await app.playfield.waitFor();
+  await app.advanceTime(500);
 
   await flipCards(app, [0, 1]);
-  await app.advanceTime(1300);
+  await app.advanceTime(500);
   await expect(app.getText("Player 2, your turn")).toBeVisible();
   await flipCards(app, [0, 18]);
   await expect(app.getText("A pair! Player 2 goes again")).toBeVisible();

@@ -35,12 +35,12 @@ export const CardBack = memo(function CardBack({ width }) {
           { borderRadius: width * 0.1, inset: width * 0.055 },
         ]}
       />
-      <Svg width={width * 0.8} height={width * 0.8} viewBox={PICTURE_VIEW_BOX}>
+      <Svg width={width * 0.6} height={width * 0.6} viewBox="-21 -21 42 42">
         <Path
           d={PAW_PATH}
           fill={COLORS.yellow}
           stroke={COLORS.outline}
-          strokeWidth={2.4}
+          strokeWidth={2}
         />
       </Svg>
     </View>

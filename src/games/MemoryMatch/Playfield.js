@@ -1,10 +1,12 @@
 import { useMemo, useRef } from "react";
+import { StyleSheet } from "react-native";
 
 import Card from "./Card";
 import { canFlip, createGame, isMismatchShown, LEVEL_ROWS } from "./game";
 import Header, { getHeaderHeight } from "./Header";
-import { listSlots } from "./slots";
+import { getBoardAspectRatio, listSlots } from "./slots";
 import FloatingLabels from "../../components/FloatingLabels";
+import PopIn from "../../components/PopIn";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
@@ -14,6 +16,8 @@ import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
 
 const MISMATCH_DURATION_MS = 1300;
+// Keeps the label of an outer card on the screen.
+const LABEL_MARGIN = 44;
 
 const Playfield = (props) => {
   const { G, ctx, moves, getState } = useTurnBasedGame(createGame, props);
@@ -21,13 +25,16 @@ const Playfield = (props) => {
   const labelsRef = useRef(null);
   const { mode, level } = props.options;
   const isSolo = mode === "solo";
+  const rowLengths = LEVEL_ROWS[level - 1];
+  const isLandscape = props.size.width > props.size.height;
   const layout = getPlayfieldLayout(props.size, {
+    // In portrait the board takes all the room, and its cards grow taller.
+    aspectRatio: isLandscape ? getBoardAspectRatio(rowLengths) : undefined,
     headerHeight: getHeaderHeight(isSolo),
   });
   const slots = useMemo(
-    () =>
-      listSlots(LEVEL_ROWS[level - 1], layout.boardWidth, layout.boardHeight),
-    [level, layout.boardWidth, layout.boardHeight]
+    () => listSlots(rowLengths, layout.boardWidth, layout.boardHeight),
+    [rowLengths, layout.boardWidth, layout.boardHeight]
   );
 
   const hideMismatch = () => {
@@ -45,7 +52,10 @@ const Playfield = (props) => {
   const showMatch = (cardIndex, matchStreak) => {
     const { left, top, width } = slots[cardIndex].box;
     labelsRef.current.showLabel({
-      x: left + width / 2,
+      x: Math.max(
+        LABEL_MARGIN,
+        Math.min(layout.boardWidth - LABEL_MARGIN, left + width / 2)
+      ),
       y: top + 12,
       text: formatMessage("games.memorymatch.streak", { count: matchStreak }),
     });
@@ -70,18 +80,20 @@ const Playfield = (props) => {
         <Header G={G} ctx={ctx} isSolo={isSolo} width={layout.controlsWidth} />
       }
     >
-      {G.cards.map(({ pictureId, ownerIndex }, cardIndex) => (
-        <Card
-          key={cardIndex}
-          cardIndex={cardIndex}
-          slot={slots[cardIndex]}
-          pictureId={pictureId}
-          ownerIndex={ownerIndex}
-          isSelected={G.faceUpIndexes.includes(cardIndex)}
-          isSolo={isSolo}
-          onFlip={flipCard}
-        />
-      ))}
+      <PopIn fromScale={0.85} style={StyleSheet.absoluteFill}>
+        {G.cards.map(({ pictureId, ownerIndex }, cardIndex) => (
+          <Card
+            key={cardIndex}
+            cardIndex={cardIndex}
+            slot={slots[cardIndex]}
+            pictureId={pictureId}
+            ownerIndex={ownerIndex}
+            isSelected={G.faceUpIndexes.includes(cardIndex)}
+            isSolo={isSolo}
+            onFlip={flipCard}
+          />
+        ))}
+      </PopIn>
       <FloatingLabels ref={labelsRef} />
     </PlayfieldLayout>
   );

@@ -21,6 +21,9 @@ export const LEVEL_ROWS = [
   [6, 6, 6, 6, 6, 6],
 ];
 
+// The last card flips and bounces before the finished board is at rest.
+const RESULT_DELAY_MS = 1700;
+
 export const getPairCount = (level) =>
   LEVEL_ROWS[level - 1].reduce((sum, cardCount) => sum + cardCount) / 2;
 
@@ -69,6 +72,7 @@ const getTwoPlayerOutcome = (G) => {
     score: G.score,
     winnerNumber: lead === 0 ? 0 : leaderNumber,
     playerScores,
+    resultDelayMs: RESULT_DELAY_MS,
   };
 };
 
@@ -104,6 +108,7 @@ export const createGame = ({ mode, level }) => ({
     return {
       result: "win",
       score: G.score,
+      resultDelayMs: RESULT_DELAY_MS,
       summary: {
         key: "games.memorymatch.summary",
         values: { count: getPairCount(level) },

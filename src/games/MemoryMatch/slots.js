@@ -5,6 +5,10 @@ const MIN_ASPECT_RATIO = 0.7;
 const MAX_ASPECT_RATIO = 0.96;
 const PADDING_RATIO = 0.045;
 
+/** Returns the width divided by the height of a board of the widest slots. */
+export const getBoardAspectRatio = (rowLengths) =>
+  (Math.max(...rowLengths) * MAX_ASPECT_RATIO) / rowLengths.length;
+
 /**
  * Centres rows of `rowLengths` cards in a board of `boardWidth` by `boardHeight`.
  * Returns each card's one-based `row` and `column`, and the style of its `box`.
