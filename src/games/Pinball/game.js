@@ -4,14 +4,12 @@ import { createFlipper } from "./flippers";
 import { advancePhysics } from "./physics";
 import {
   BALL_SAVE_STEPS,
-  isMultiball,
-  isMultiballLit,
-  MAX_MULTIPLIER,
   scoreImpact,
   shiftLitLanes,
   showNotice,
   updateSensors,
 } from "./scoring";
+import { updateStatus } from "./status";
 import {
   BALL_RADIUS,
   PLUNGER,
@@ -200,44 +198,6 @@ const serveBall = (state) => {
   if (state.queuedBallCount > 0) {
     state.queuedBallCount -= 1;
     launchBall(state, ball, getRandomInRange(state, MIN_AUTOMATIC_PULL, 1));
-  }
-};
-
-const selectMessageName = (state) => {
-  if (state.isOver) {
-    return "gameOver";
-  }
-  if (state.noticeStepsLeft > 0) {
-    return state.noticeName;
-  }
-  if (!state.hasEnteredTable) {
-    return "launch";
-  }
-  if (state.score === 0) {
-    return "flip";
-  }
-  if (isMultiball(state)) {
-    return "aimJackpot";
-  }
-  if (isMultiballLit(state)) {
-    return "aimBlackHole";
-  }
-  const isOneLaneLeft = state.litLanes.filter((isLit) => !isLit).length === 1;
-  return isOneLaneLeft && state.multiplier < MAX_MULTIPLIER
-    ? "aimLanes"
-    : "aimTargets";
-};
-
-const updateStatus = (state) => {
-  const messageName = selectMessageName(state);
-  const { status, ballNumber, multiplier } = state;
-  if (
-    messageName !== status.messageName ||
-    ballNumber !== status.ballNumber ||
-    multiplier !== status.multiplier
-  ) {
-    state.status = { messageName, ballNumber, multiplier };
-    emitEvent(state, { type: "status", status: state.status });
   }
 };
 

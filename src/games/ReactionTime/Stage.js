@@ -13,6 +13,8 @@ import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
 
 const MIN_ROW_ASPECT_RATIO = 1.45;
+// A taller stage has room to stack its emblem and text at any width.
+const MAX_ROW_HEIGHT = 460;
 const MIN_CAPTION_SIZE = 15;
 const RAY_DEGREES = 15;
 const PAW =
@@ -49,7 +51,9 @@ const Pattern = ({ path, opacity }) => (
 
 const Message = ({ size, appearance, textColor }) => {
   const { emblem, title, caption, expression, reactionMs } = appearance;
-  const isRow = size.width / size.height > MIN_ROW_ASPECT_RATIO;
+  const isRow =
+    size.height < MAX_ROW_HEIGHT &&
+    size.width / size.height > MIN_ROW_ASPECT_RATIO;
   const emblemSize = isRow
     ? Math.min(size.height * 0.8, size.width * 0.42)
     : Math.min(size.height * 0.52, size.width * 0.84);
