@@ -36,7 +36,7 @@ const MovingBall = ({ state, ballIndex, scale }) => {
     };
   });
   return (
-    <Animated.View testID={`ball-${ballIndex}`} style={[styles.ball, style]}>
+    <Animated.View style={[styles.ball, style]}>
       <Drawing radius={DRAWING_RADIUS} size={2 * DRAWING_RADIUS * scale}>
         <Ball />
       </Drawing>

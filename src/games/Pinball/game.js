@@ -82,10 +82,12 @@ export const createInitialState = (options) => ({
   particlePool: createParticlePool(),
 });
 
+const isAtPlunger = (ball) =>
+  ball.x > PLUNGER.laneLeft && ball.y > PLUNGER.y - BALL_RADIUS;
+
+/** Returns whether a ball is waiting for the player to launch it. */
 export const isBallOnPlunger = ({ balls, hasEnteredTable }) =>
-  !hasEnteredTable &&
-  balls.length === 1 &&
-  balls[0].y > PLUNGER.y - BALL_RADIUS;
+  !hasEnteredTable && balls.some(isAtPlunger);
 
 const launchBall = (state, ball, pull) => {
   ball.velocityY =
@@ -139,13 +141,15 @@ const updateBall = (state, ball) => {
   }
   updateSensors(state, ball);
   if (state.hasEnteredTable) {
-    return;
-  }
-  if (ball.x < PLUNGER.laneLeft) {
+    // This also frees a ball that another has knocked back down the lane.
+    if (isAtPlunger(ball) && ball.velocityY >= 0) {
+      launchBall(state, ball, getRandomInRange(state, MIN_AUTOMATIC_PULL, 1));
+    }
+  } else if (ball.x < PLUNGER.laneLeft) {
     state.hasEnteredTable = true;
     state.ballSaveStepsLeft = BALL_SAVE_STEPS;
     state.noticeStepsLeft = 0;
-  } else if (ball.velocityY > 0 && ball.y < PLUNGER.y - BALL_RADIUS) {
+  } else if (ball.velocityY > 0 && !isAtPlunger(ball)) {
     showNotice(state, "weakLaunch");
   }
 };
@@ -192,13 +196,9 @@ const serveBall = (state) => {
   if (state.serveStepsLeft > 0) {
     return;
   }
-  const ball = createBall();
-  state.balls.push(ball);
+  state.balls.push(createBall());
   state.serveStepsLeft = SERVE_DELAY_STEPS;
-  if (state.queuedBallCount > 0) {
-    state.queuedBallCount -= 1;
-    launchBall(state, ball, getRandomInRange(state, MIN_AUTOMATIC_PULL, 1));
-  }
+  state.queuedBallCount = Math.max(0, state.queuedBallCount - 1);
 };
 
 /** Each of `input.commands` is a touch-down ("left" or "right") or "launch". */

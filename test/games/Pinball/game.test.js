@@ -67,6 +67,11 @@ describe("the plunger", () => {
     expect(state.hasEnteredTable).toBe(true);
   });
 
+  test("a ball knocked back down the lane in multiball relaunches by itself", () => {
+    const state = runSeconds(createState([{ y: 290 }, IN_OPEN_SPACE]), 0.6);
+    expect(state.balls[0].y).toBeLessThan(250);
+  });
+
   test("a pause releases it without a launch", () => {
     const input = { ...HOLD_LEFT, commands: ["left"] };
     const state = runSeconds(createNewGame(), 1, input);
