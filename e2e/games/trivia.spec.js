@@ -164,7 +164,7 @@ test("the longest sum and entry fit at 320 × 568", async ({ app }) => {
       answer: -84,
       steps: ["10 − 16 = −6", "−6 × 14 = −84"],
     },
-    response: -8800,
+    response: -880,
     results: [false],
   });
   await app.captureScreen("trivia-maths-longest");

@@ -22,9 +22,9 @@ const Equation = ({ question, response, typedText, scale }) => {
   const isCorrect = response === question.answer;
   const text = formatSigned(response ?? typedText);
   const fontSize =
-    (question.text.length > MAX_SHORT_SUM_LENGTH ? 26 : 34) * scale;
+    (question.text.length > MAX_SHORT_SUM_LENGTH ? 24 : 34) * scale;
   return (
-    <View style={styles.equation}>
+    <View style={[styles.equation, { gap: 8 * scale }]}>
       <Text variant="display" size={fontSize} testID="question">
         {formatGameMessage("equation", { text: question.text })}
       </Text>
@@ -110,7 +110,7 @@ const QuestionCard = ({ question, response, typedText, height, scale }) => {
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: "center", overflow: "hidden" },
   content: { alignItems: "center" },
-  equation: { alignItems: "center", flexDirection: "row", gap: 8 },
+  equation: { alignItems: "center", flexDirection: "row" },
   entry: {
     alignItems: "center",
     borderColor: COLORS.outline,

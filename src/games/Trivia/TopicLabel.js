@@ -11,7 +11,7 @@ import { COLORS } from "../../constants/colors";
 const TopicLabel = ({ topic, isStacked, scale }) => {
   const size = (isStacked ? 84 : 38) * scale;
   return (
-    <View style={[styles.label, !isStacked && styles.row]}>
+    <View style={[styles.label, { gap: 5 * scale }, !isStacked && styles.row]}>
       <Svg width={size} height={size} viewBox="-9 -9 66 66">
         <G
           stroke={COLORS.outline}
@@ -33,8 +33,8 @@ const TopicLabel = ({ topic, isStacked, scale }) => {
 };
 
 const styles = StyleSheet.create({
-  label: { alignItems: "center", gap: 4 },
-  row: { flexDirection: "row", gap: 7 },
+  label: { alignItems: "center" },
+  row: { flexDirection: "row" },
 });
 
 export default memo(TopicLabel);

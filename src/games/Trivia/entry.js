@@ -1,4 +1,4 @@
-const MAX_DIGIT_COUNT = 4;
+const MAX_DIGIT_COUNT = 3;
 
 /** Returns the typed `text` after `key`: a digit, "minus" (which toggles the sign) or "backspace". */
 export const applyKey = (text, key) => {

@@ -8,7 +8,7 @@ test.each([
   ["backspace removes the last character", "-7", "backspace", "-"],
   ["backspace leaves empty text empty", "", "backspace", ""],
   ["a digit replaces a leading zero", "-0", "5", "-5"],
-  ["a fifth digit is ignored", "-1234", "5", "-1234"],
+  ["a fourth digit is ignored", "-123", "4", "-123"],
 ])("%s", (_, text, key, expectedText) => {
   expect(applyKey(text, key)).toBe(expectedText);
 });

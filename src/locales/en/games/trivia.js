@@ -33,7 +33,7 @@ export default {
   run: "Right! %{runLength} in a row!",
   passed: "Right! You've passed!",
   incorrect: "Not this time!",
-  stepSeparator: ", then ",
+  stepSeparator: ", then\n",
   equation: "%{text} =",
   entry: "Your answer: %{text}",
   emptyEntry: "Your answer: nothing yet",
