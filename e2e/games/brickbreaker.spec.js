@@ -2,6 +2,7 @@ import { createSavedGame } from "../../dev/sampleRecords";
 import { createBall } from "../../src/engine/paddle";
 import * as rules from "../../src/games/BrickBreaker/game";
 import { expect, test } from "../support/fixtures";
+import { advanceUntilVisible } from "../support/waiting";
 
 const COUNTDOWN_MS = 2250;
 
@@ -26,17 +27,6 @@ const continueGame = async (app, fields) => {
   await app.playfield.waitFor();
   await app.advanceTime(COUNTDOWN_MS);
 };
-
-const advanceUntilVisible = (app, locator) =>
-  expect
-    .poll(
-      async () => {
-        await app.advanceTime(250);
-        return locator.isVisible();
-      },
-      { intervals: [0], timeout: 90_000 }
-    )
-    .toBe(true);
 
 test("Brick Breaker is played by touch from Game Detail to Result", async ({
   app,

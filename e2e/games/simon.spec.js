@@ -1,20 +1,9 @@
 import { createSavedGame } from "../../dev/sampleRecords";
 import { createInitialState } from "../../src/games/Simon/game";
 import { expect, test } from "../support/fixtures";
+import { advanceUntilVisible } from "../support/waiting";
 
 const COUNTDOWN_MS = 2500;
-
-const waitForText = async (app, text) => {
-  await expect
-    .poll(
-      async () => {
-        await app.advanceTime(250);
-        return app.getText(text).isVisible();
-      },
-      { intervals: [0], timeout: 60_000 }
-    )
-    .toBe(true);
-};
 
 const getPadCenter = async (app, name) => {
   const { x, y, width, height } = await app.getButton(name).boundingBox();
@@ -32,10 +21,10 @@ test("Simon is played by touch from Game Detail to Result", async ({ app }) => {
 
   await tapPad(app, "Green clover");
   await expect(app.getText("Watch")).toBeVisible();
-  await waitForText(app, "Your turn");
+  await advanceUntilVisible(app, app.getText("Your turn"));
   await tapPad(app, "Yellow star");
   await expect(app.getText("Well done!")).toBeVisible();
-  await waitForText(app, "Your turn");
+  await advanceUntilVisible(app, app.getText("Your turn"));
   await tapPad(app, "Red heart");
   await expect(app.getText("Oops!")).toBeVisible();
   await app.advanceTime(400);
@@ -63,7 +52,7 @@ test("a continued game replays its sequence and accepts overlapping fingers", as
   await app.tapButton("Continue");
   await app.playfield.waitFor();
   await app.advanceTime(COUNTDOWN_MS);
-  await waitForText(app, "Your turn");
+  await advanceUntilVisible(app, app.getText("Your turn"));
 
   await app.touch.pressFinger(await getPadCenter(app, "Red heart"), 0);
   await app.touch.pressFinger(await getPadCenter(app, "Green clover"), 1);

@@ -13,6 +13,7 @@ export const PADDLE_RADIUS = 2.3;
 
 const MAX_RETURN_ANGLE = Math.PI / 3;
 const MAX_PADDLE_SPEED = 540;
+const TRAIL_LAG_SECONDS = 0.16;
 const WALL_THICKNESS = 100;
 const IMPACT_DECAY = STEP_SECONDS / 0.16;
 
@@ -72,7 +73,7 @@ export const advancePaddle = (paddle, targetX, court) => {
 export const finishBallStep = (ball, court) => {
   ball.x = clampValue(ball.x, ball.radius, court.width - ball.radius);
   ball.squash = Math.max(0, ball.squash - IMPACT_DECAY);
-  advanceTail(ball);
+  advanceTail(ball, TRAIL_LAG_SECONDS);
 };
 
 /** `angle` is in radians from vertical, positive to the right; `directionY` is -1 or 1. */

@@ -4,7 +4,7 @@ import { STEP_SECONDS } from "../timestep";
 
 // A ball's `tailX` and `tailY` lag its `x` and `y`; the trail spans the two.
 
-const LAG_SECONDS = 0.08;
+const DEFAULT_LAG_SECONDS = 0.08;
 
 /** Collapses the trail of `ball`. Call it when the ball is created or repositioned. */
 export const resetTail = (ball) => {
@@ -13,8 +13,9 @@ export const resetTail = (ball) => {
   return ball;
 };
 
-/** Moves the tail of `ball` towards it by one step. */
-export const advanceTail = (ball) => {
-  ball.tailX += ((ball.x - ball.tailX) * STEP_SECONDS) / LAG_SECONDS;
-  ball.tailY += ((ball.y - ball.tailY) * STEP_SECONDS) / LAG_SECONDS;
+/** Moves the tail of `ball` towards it by one step. A longer `lagSeconds` suits a slower ball. */
+export const advanceTail = (ball, lagSeconds) => {
+  const ratio = STEP_SECONDS / (lagSeconds ?? DEFAULT_LAG_SECONDS);
+  ball.tailX += (ball.x - ball.tailX) * ratio;
+  ball.tailY += (ball.y - ball.tailY) * ratio;
 };

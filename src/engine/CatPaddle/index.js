@@ -15,7 +15,7 @@ const DRAWING_SIZE = 40;
 const OUTLINE_UNITS = 0.8;
 const RECOIL_DISTANCE = 1.8;
 const HEAD_TRANSFORM = "translate(0 11) scale(0.22)";
-const ARMS_PATH = "M-4.5 13Q-9.5 10-6.5 2.8M4.5 13Q9.5 10 6.5 2.8";
+const ARMS_PATH = "M-4 14.5Q-12 12-8.6 2.6M4 14.5Q12 12 8.6 2.6";
 
 /**
  * Draws the paddle that the worklet `getPaddle(state, paddleIndex)` returns,

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   inverted: { transform: [{ rotate: "180deg" }] },
   rail: {
     alignItems: "center",
-    backgroundColor: "#FFFFFF24",
+    backgroundColor: "#FFFFFF14",
     borderColor: "#FFFFFF99",
     borderRadius: 14,
     borderStyle: "dashed",

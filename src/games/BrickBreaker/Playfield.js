@@ -161,7 +161,7 @@ const Playfield = (props) => {
                 state={state}
                 getPaddle={getPaddle}
                 scale={scale}
-                color={COLORS.cobalt}
+                color={COLORS.yellow}
                 expression={PHASE_EXPRESSIONS[phase]}
               />
               <BallLayer state={state} scale={scale} />

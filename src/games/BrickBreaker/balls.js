@@ -2,6 +2,7 @@
 
 import { appendBrickShapes, COURT } from "./bricks";
 import { damageBrick } from "./damage";
+import { COLORS } from "../../constants/colors";
 import { createBox, moveBall } from "../../engine/collision";
 import { emitFeedback } from "../../engine/events";
 import {
@@ -11,6 +12,7 @@ import {
   finishBallStep,
   resolvePaddleContact,
 } from "../../engine/paddle";
+import { emitParticles } from "../../engine/particles";
 import { STEP_SECONDS } from "../../engine/timestep";
 
 const MIN_ANGLE_FROM_HORIZONTAL = (18 * Math.PI) / 180;
@@ -96,7 +98,10 @@ export const advanceBalls = (state) => {
   const seconds = STEP_SECONDS * (effectSteps.slow > 0 ? SLOW_TIME_RATIO : 1);
   for (let index = balls.length - 1; index >= 0; index -= 1) {
     advanceBall(state, balls[index], seconds);
-    if (balls[index].y > COURT.height + balls[index].radius) {
+    const { x, y, radius } = balls[index];
+    if (y > COURT.height + radius) {
+      const color = COLORS.white;
+      emitParticles(state.particlePool, { x, y, color, count: 8, speed: 80 });
       balls.splice(index, 1);
     }
   }

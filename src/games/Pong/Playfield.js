@@ -121,6 +121,7 @@ const Playfield = (props) => {
                   isInverted={index === 1 && !isSolo}
                 />
               ))}
+              <FloatingLabels ref={labelsRef} />
               <BallTrail
                 state={state}
                 getBall={getBall}
@@ -144,7 +145,6 @@ const Playfield = (props) => {
               ))}
               <YarnBall state={state} getBall={getBall} scale={scale} />
               <ParticleLayer state={state} scale={scale} />
-              <FloatingLabels ref={labelsRef} />
             </View>
           </Animated.View>
         </View>

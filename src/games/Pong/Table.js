@@ -3,8 +3,10 @@ import { StyleSheet } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
 import { COURT } from "./court";
+import Spectators from "./Spectators";
 import Panel from "../../components/Panel";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
+import { OUTLINE_WIDTH } from "../../constants/theme";
 import DragZone from "../../engine/DragZone";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
@@ -34,6 +36,9 @@ const Table = ({ scale, zoneHeight, isSolo }) => {
         label={isSolo ? undefined : dragLabel}
         isInverted
       />
+      {isSolo && (
+        <Spectators height={zoneHeight - OUTLINE_WIDTH} scale={scale} />
+      )}
       <Svg
         width={COURT.width * scale}
         height={COURT.height * scale}

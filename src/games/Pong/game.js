@@ -198,6 +198,16 @@ const advanceRally = (state) => {
   }
 };
 
+const prepareServe = (state) => {
+  state.phase = "serve";
+  state.delaySteps = SERVE_DELAY_STEPS;
+  state.ball = createCenteredBall();
+  const { x, y } = state.ball;
+  const color = COLORS.white;
+  emitParticles(state.particlePool, { x, y, color, count: 6, speed: 55 });
+  emitStatus(state);
+};
+
 export const advanceState = (state, input) => {
   const { paddles, computer, difficulty, ball } = state;
   const topTargetX = state.isSolo
@@ -216,9 +226,6 @@ export const advanceState = (state, input) => {
   } else if (state.phase === "serve") {
     serveBall(state);
   } else {
-    state.phase = "serve";
-    state.delaySteps = SERVE_DELAY_STEPS;
-    state.ball = createCenteredBall();
-    emitStatus(state);
+    prepareServe(state);
   }
 };

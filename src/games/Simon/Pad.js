@@ -9,6 +9,7 @@ import Animated, {
 
 import { PADS } from "./pads";
 import PadSymbol from "./PadSymbol";
+import GestureCell from "../../components/GestureCell";
 import { COLORS, mixColors } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { useTouchGesture } from "../../engine/useTouchGesture";
@@ -17,7 +18,6 @@ import { formatMessage } from "../../i18n";
 const FADE_STEPS = 6;
 const PRESS_STEPS = 18;
 const PRESS_DEPTH = 0.07;
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
 const Pad = ({ state, index, size, isEnabled, isWrong, onTap }) => {
   const { name, color, unlitColor, outerCorner, symbolPath } = PADS[index];
@@ -49,13 +49,10 @@ const Pad = ({ state, index, size, isEnabled, isWrong, onTap }) => {
   const bevelHeight = Math.round(size * 0.05);
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="button"
-        aria-label={formatMessage(`games.simon.pads.${name}`)}
+      <GestureCell
+        label={formatMessage(`games.simon.pads.${name}`)}
         aria-disabled={!isEnabled}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleTouchDown}
+        onActivate={handleTouchDown}
         style={styles.target}
       >
         <Animated.View style={[styles.layers, pressStyle]}>
@@ -96,7 +93,7 @@ const Pad = ({ state, index, size, isEnabled, isWrong, onTap }) => {
             />
           </Animated.View>
         </Animated.View>
-      </View>
+      </GestureCell>
     </GestureDetector>
   );
 };

@@ -65,6 +65,8 @@ const Playfield = (props) => {
     handleEvent
   );
   const status = latestStatus ?? rules.getStatus(initialState);
+  // The start prompt would cover the hub.
+  const hasStarted = latestStatus !== null || !props.isPaused;
   const gap = Math.round(boardWidth * 0.032);
 
   return (
@@ -105,11 +107,13 @@ const Playfield = (props) => {
             </View>
           ))}
         </Panel>
-        <Hub
-          phase={status.phase}
-          size={boardWidth * 0.25}
-          rimColor={CASE_COLOR}
-        />
+        {hasStarted && (
+          <Hub
+            phase={status.phase}
+            size={boardWidth * 0.25}
+            rimColor={CASE_COLOR}
+          />
+        )}
       </Animated.View>
       <FloatingLabels ref={labelsRef} />
     </PlayfieldLayout>
