@@ -1,7 +1,5 @@
 import { useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
 
 import AimGuide from "./AimGuide";
 import Backdrop from "./Backdrop";
@@ -18,6 +16,7 @@ import PopIn from "../../components/PopIn";
 import { COLORS } from "../../constants/colors";
 import CatPaddle from "../../engine/CatPaddle";
 import { getCourtLayout } from "../../engine/courtLayout";
+import CourtView from "../../engine/CourtView";
 import ParticleLayer from "../../engine/ParticleLayer";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useGameLoop } from "../../engine/useGameLoop";
@@ -29,7 +28,6 @@ import { formatMessage } from "../../i18n";
 const ZONE_RANGE = { min: 22, max: 40 };
 const LABEL_MARGIN = 60;
 const HEADER_FONT_SIZES = { compact: 13, phone: 16, tablet: 23, card: 32 };
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 const PHASE_EXPRESSIONS = {
   aim: "curious",
   play: "happy",
@@ -127,56 +125,45 @@ const Playfield = (props) => {
         />
       }
     >
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={formatMessage("games.brickbreaker.boardLabel", {
-            count: brickCount,
-          })}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={launchBall}
-          style={styles.touchArea}
-        >
-          <Animated.View style={[styles.board, shakeStyle]}>
-            <Backdrop
-              stageIndex={stageIndex}
-              scale={scale}
-              zoneHeight={zoneHeight}
-              isAiming={phase === "aim"}
-            />
-            <View style={{ height: COURT.height * scale }}>
-              <PopIn
-                key={stageIndex}
-                fromScale={0.7}
-                style={StyleSheet.absoluteFill}
-              >
-                <BrickLayer stageIndex={stageIndex} bricks={bricks} />
-              </PopIn>
-              <ParticleLayer state={state} scale={scale} />
-              <FloatingLabels ref={labelsRef} />
-              <PowerUpLayer state={state} scale={scale} />
-              <AimGuide state={state} scale={scale} />
-              <CatPaddle
-                state={state}
-                getPaddle={getPaddle}
-                scale={scale}
-                color={COLORS.yellow}
-                expression={PHASE_EXPRESSIONS[phase]}
-              />
-              <BallLayer state={state} scale={scale} />
-              {phase === "cleared" && <ClearedBanner scale={scale} />}
-            </View>
-          </Animated.View>
+      <CourtView
+        gesture={gesture}
+        label={formatMessage("games.brickbreaker.boardLabel", {
+          count: brickCount,
+        })}
+        shakeStyle={shakeStyle}
+        onActivate={launchBall}
+      >
+        <Backdrop
+          stageIndex={stageIndex}
+          scale={scale}
+          zoneHeight={zoneHeight}
+          isAiming={phase === "aim"}
+        />
+        <View style={{ height: COURT.height * scale }}>
+          <PopIn
+            key={stageIndex}
+            fromScale={0.7}
+            style={StyleSheet.absoluteFill}
+          >
+            <BrickLayer stageIndex={stageIndex} bricks={bricks} />
+          </PopIn>
+          <ParticleLayer state={state} scale={scale} />
+          <FloatingLabels ref={labelsRef} />
+          <PowerUpLayer state={state} scale={scale} />
+          <AimGuide state={state} scale={scale} />
+          <CatPaddle
+            state={state}
+            getPaddle={getPaddle}
+            scale={scale}
+            color={COLORS.yellow}
+            expression={PHASE_EXPRESSIONS[phase]}
+          />
+          <BallLayer state={state} scale={scale} />
+          {phase === "cleared" && <ClearedBanner scale={scale} />}
         </View>
-      </GestureDetector>
+      </CourtView>
     </PlayfieldLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  touchArea: { flex: 1 },
-  board: { flex: 1, pointerEvents: "none" },
-});
 
 export default Playfield;

@@ -1,7 +1,5 @@
 import { useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
 
 import { COURT } from "./court";
 import * as rules from "./game";
@@ -14,6 +12,7 @@ import { COLORS } from "../../constants/colors";
 import BallTrail from "../../engine/BallTrail";
 import CatPaddle from "../../engine/CatPaddle";
 import { getCourtLayout } from "../../engine/courtLayout";
+import CourtView from "../../engine/CourtView";
 import { BALL_RADIUS } from "../../engine/paddle";
 import ParticleLayer from "../../engine/ParticleLayer";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
@@ -102,60 +101,53 @@ const Playfield = (props) => {
 
   return (
     <PlayfieldLayout layout={layout} header={<Scoreboard players={players} />}>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={formatMessage("games.pong.boardLabel", { scoreLabel })}
-          style={styles.touchArea}
-        >
-          <Animated.View style={[styles.board, shakeStyle]}>
-            <Table scale={scale} zoneHeight={zoneHeight} isSolo={isSolo} />
-            <View style={[styles.court, { marginVertical: zoneHeight }]}>
-              {players.map(({ name, points }, index) => (
-                <HalfScore
-                  key={name}
-                  name={name}
-                  points={points}
-                  scale={scale}
-                  isInverted={index === 1 && !isSolo}
-                />
-              ))}
-              <FloatingLabels ref={labelsRef} />
-              <BallTrail
-                state={state}
-                getBall={getBall}
-                radius={BALL_RADIUS}
-                scale={scale}
-                color={COLORS.coral}
-              />
-              {players.map((player, index) => (
-                <CatPaddle
-                  key={player.name}
-                  state={state}
-                  getPaddle={getPaddle}
-                  paddleIndex={index}
-                  scale={scale}
-                  color={player.color}
-                  furColor={player.furColor}
-                  expression={player.expression}
-                  hasCrown={player.hasCrown}
-                  isHeadInverted={index === 1 && isSolo}
-                />
-              ))}
-              <YarnBall state={state} getBall={getBall} scale={scale} />
-              <ParticleLayer state={state} scale={scale} />
-            </View>
-          </Animated.View>
+      <CourtView
+        gesture={gesture}
+        label={formatMessage("games.pong.boardLabel", { scoreLabel })}
+        shakeStyle={shakeStyle}
+      >
+        <Table scale={scale} zoneHeight={zoneHeight} isSolo={isSolo} />
+        <View style={[styles.court, { marginVertical: zoneHeight }]}>
+          {players.map(({ name, points }, index) => (
+            <HalfScore
+              key={name}
+              name={name}
+              points={points}
+              scale={scale}
+              isInverted={index === 1 && !isSolo}
+            />
+          ))}
+          <FloatingLabels ref={labelsRef} />
+          <BallTrail
+            state={state}
+            getBall={getBall}
+            radius={BALL_RADIUS}
+            scale={scale}
+            color={COLORS.coral}
+          />
+          {players.map((player, index) => (
+            <CatPaddle
+              key={player.name}
+              state={state}
+              getPaddle={getPaddle}
+              paddleIndex={index}
+              scale={scale}
+              color={player.color}
+              furColor={player.furColor}
+              expression={player.expression}
+              hasCrown={player.hasCrown}
+              isHeadInverted={index === 1 && isSolo}
+            />
+          ))}
+          <YarnBall state={state} getBall={getBall} scale={scale} />
+          <ParticleLayer state={state} scale={scale} />
         </View>
-      </GestureDetector>
+      </CourtView>
     </PlayfieldLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  touchArea: { flex: 1 },
-  board: { flex: 1, pointerEvents: "none" },
   court: { flex: 1, flexDirection: "column-reverse" },
 });
 
