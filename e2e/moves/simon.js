@@ -14,7 +14,9 @@ export const playMove = async (app) => {
   if (!isReady && !(await app.getText("Your turn").isVisible())) {
     return;
   }
-  const label = await app.page.getByLabel(/^Round/).getAttribute("aria-label");
+  const label = await app.page
+    .getByLabel(/^Round \d/)
+    .getAttribute("aria-label");
   const pad = getSequencePad(
     Number(app.query.get("seed")),
     Number(label.match(/(\d+) of/)[1])

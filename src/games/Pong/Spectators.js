@@ -73,7 +73,7 @@ const Spectators = ({ height, scale }) => {
 };
 
 const styles = StyleSheet.create({
-  spectators: { left: 0, opacity: 0.5, position: "absolute", top: 0 },
+  spectators: { left: 0, opacity: 0.6, position: "absolute", top: 0 },
 });
 
 export default memo(Spectators);

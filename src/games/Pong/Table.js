@@ -32,7 +32,7 @@ const Table = ({ scale, zoneHeight, isSolo }) => {
       <DragZone
         height={zoneHeight}
         scale={scale}
-        color={PLAYER_COLORS[1]}
+        color={isSolo ? COLORS.surface : PLAYER_COLORS[1]}
         label={isSolo ? undefined : dragLabel}
         isInverted
       />
