@@ -27,6 +27,12 @@ const getHintRole = (hint, cell) => {
   return hint?.blockingCells.includes(cell) ? "hintReason" : null;
 };
 
+/** Returns the mask of the values in `cell` that `hint` relies on or removes. */
+const getRelevantMask = ({ premise, elimination }, cell) =>
+  [premise, elimination]
+    .filter((candidateSet) => candidateSet?.cells.includes(cell))
+    .reduce((union, { mask }) => union | mask, 0);
+
 const Board = ({ appearance, puzzle, metrics, play }) => {
   const { Backdrop, Underlay, Piece, Overlay, maxValue } = appearance;
   const { G, selectedCell, hint, completion } = play;
@@ -47,11 +53,18 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
     [appearance, puzzle]
   );
 
+  // While a hint shows, crossed-out values that it does not use are hidden.
+  const getCrossedMask = (cell) => {
+    const mask = G.eliminations[cell] & candidates[cell];
+    return hint ? mask & getRelevantMask(hint, cell) : mask;
+  };
+
   const renderCell = (cell) => {
     const hintRole = getHintRole(hint, cell);
     const isStarred = hint?.placement?.cell === cell;
     const isPattern = Boolean(hint?.elimination) && hintRole === "hintTarget";
-    const crossedMask = G.eliminations[cell] & candidates[cell];
+    const noteMask = isStarred || isPattern ? 0 : G.notes[cell];
+    const openMask = candidates[cell] & ~G.eliminations[cell];
     return (
       <Cell
         key={cell}
@@ -60,11 +73,9 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
         isGiven={puzzle.givens[cell] !== 0}
         status={statuses[cell]}
         unitLabel={unitLabels[cell]}
-        noteMask={isStarred || isPattern ? 0 : G.notes[cell]}
-        hintMask={
-          isPattern ? hint.valueMask & candidates[cell] & ~crossedMask : 0
-        }
-        crossedMask={crossedMask & ~G.notes[cell]}
+        noteMask={noteMask}
+        hintMask={isPattern ? hint.valueMask & openMask : 0}
+        crossedMask={getCrossedMask(cell) & ~noteMask}
         isSelected={cell === selectedCell}
         onSelect={play.selectCell}
       />
@@ -73,8 +84,7 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
 
   // The star would cover the crossed-out values that such a hint refers to.
   const hasStar =
-    Boolean(hint?.placement) &&
-    (G.eliminations[hint.targetCell] & candidates[hint.targetCell]) === 0;
+    Boolean(hint?.placement) && getCrossedMask(hint.targetCell) === 0;
 
   return (
     <Panel color={appearance.getBoardColor(theme)} style={styles.panel}>

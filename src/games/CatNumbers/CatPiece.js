@@ -10,9 +10,9 @@ import { getStarPath } from "../../engine/numberPuzzle/geometry";
 // One cell in the cat's coordinates: the face is up and left, beside its number badge.
 const VIEW_BOX = { left: -42, top: -46, size: 94 };
 export const PIECE_VIEW_BOX = `${VIEW_BOX.left} ${VIEW_BOX.top} ${VIEW_BOX.size} ${VIEW_BOX.size}`;
-const BADGE_CENTER = { x: 26, y: 22 };
-const BADGE_RADIUS = 18;
-const BURST_PATH = getStarPath(BADGE_CENTER, 10, 25, 18);
+const BADGE_CENTER = { x: 27, y: 23 };
+const BADGE_RADIUS = 19;
+const BURST_PATH = getStarPath(BADGE_CENTER, 10, 24, 18.5);
 const EXPRESSIONS = {
   normal: "happy",
   conflict: "cross",
@@ -49,7 +49,7 @@ const CatPiece = ({ value, size, isGiven, status }) => {
       </Svg>
       <Text
         variant="display"
-        size={30 * scale}
+        size={33 * scale}
         color={isGiven ? COLORS.white : COLORS.textPrimary}
         isCentered
         style={[

@@ -34,7 +34,7 @@ export default {
     nakedPair:
       "Pair: the marked squares can only be %{value} and %{second}, so cross those out in the rest of the %{unit}.",
     hiddenPair:
-      "Hidden pair: in this %{unit}, %{value} and %{second} fit only the marked squares, so cross out the rest there.",
+      "Hidden pair: this %{unit}'s %{value} and %{second} fit only the marked squares, so nothing else can go there.",
     pointing:
       "Pointing: this box's %{value} is in a marked square, so cross out %{value} along the rest of their line.",
     boxLine:
@@ -42,7 +42,7 @@ export default {
     nakedTriple:
       "Triple: the marked squares can only be %{value}, %{second} and %{third}, so cross those out in the rest of the %{unit}.",
     hiddenTriple:
-      "Hidden triple: in this %{unit}, %{value}, %{second} and %{third} fit only the marked squares, so cross out the rest there.",
+      "Hidden triple: this %{unit}'s %{value}, %{second} and %{third} fit only the marked squares, so nothing else can go there.",
     xWing:
       "X-wing: these %{unit}s need %{value}s in opposite marked corners, so cross out other %{value}s in line with them.",
   },
