@@ -4,6 +4,8 @@ import { expect, test } from "../support/fixtures";
 import {
   continuePuzzle,
   enterValue,
+  finishPuzzle,
+  followPrompt,
   getCell,
   getCoachMessage,
   getKey,
@@ -26,18 +28,10 @@ test("Cat Numbers teaches level 1 and plays by touch to Result", async ({
   await expect(getCoachMessage(app)).toContainText("Each basket counts up");
   await app.captureScreen("catnumbers-start");
 
-  await app.playfield.getByLabel("marked by the hint").tap();
-  await expect(getCoachMessage(app)).toContainText("one square left");
-  const [value] = (await getCoachMessage(app).textContent()).match(/\d/);
-  await getKey(app, value).tap();
+  await followPrompt(app);
   await expect(getCoachMessage(app)).toContainText("can't touch");
 
-  const { options } = await app.readRecord("savedGame.catnumbers");
-  const puzzle = createPuzzle(options);
-  const { values } = await app.readSavedG("catnumbers");
-  for (const cell of puzzle.cells.filter((index) => values[index] === 0)) {
-    await enterValue(app, puzzle, cell, puzzle.solution[cell]);
-  }
+  await finishPuzzle(app, "catnumbers", createPuzzle);
   await expect(getCoachMessage(app)).toHaveText("Every cat has a cosy spot!");
   await app.advanceTime(1000);
   await app.captureScreen("catnumbers-end");

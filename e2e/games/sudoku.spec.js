@@ -5,6 +5,8 @@ import { expect, test } from "../support/fixtures";
 import {
   continuePuzzle,
   enterValue,
+  finishPuzzle,
+  followPrompt,
   getCell,
   getCoachMessage,
   getKey,
@@ -30,15 +32,8 @@ test("acceptance check 7: completing Sudoku level 1 opens level 2 and not level 
   await expect(getCoachMessage(app)).toContainText("Tap the star");
   await app.captureScreen("sudoku-start");
 
-  await app.playfield.getByLabel("marked by the hint").tap();
-  const [value] = (await getCoachMessage(app).textContent()).match(/\d/);
-  await getKey(app, value).tap();
-  const { options } = await app.readRecord("savedGame.sudoku");
-  const puzzle = createPuzzle(options);
-  const { values } = await app.readSavedG("sudoku");
-  for (const cell of puzzle.cells.filter((index) => values[index] === 0)) {
-    await enterValue(app, puzzle, cell, puzzle.solution[cell]);
-  }
+  await followPrompt(app);
+  await finishPuzzle(app, "sudoku", createPuzzle);
   await app.advanceTime(1000);
   await app.captureScreen("sudoku-end");
 

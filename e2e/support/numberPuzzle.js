@@ -27,6 +27,23 @@ export const enterValue = async (app, puzzle, cell, value) => {
 export const listEmptyCells = ({ cells, givens }) =>
   cells.filter((cell) => givens[cell] === 0);
 
+/** Taps the star of a level 1 prompt, and then the key that the mascot names. */
+export const followPrompt = async (app) => {
+  await app.playfield.getByLabel("marked by the hint").tap();
+  const [value] = (await getCoachMessage(app).textContent()).match(/\d/);
+  await getKey(app, value).tap();
+};
+
+/** Enters the solution in each empty cell of a game that has had its first move. */
+export const finishPuzzle = async (app, gameId, createPuzzle) => {
+  const { options } = await app.readRecord(`savedGame.${gameId}`);
+  const puzzle = createPuzzle(options);
+  const { values } = await app.readSavedG(gameId);
+  for (const cell of puzzle.cells.filter((index) => values[index] === 0)) {
+    await enterValue(app, puzzle, cell, puzzle.solution[cell]);
+  }
+};
+
 export const readCellLabels = (app) =>
   app.playfield
     .getByRole("radio")
