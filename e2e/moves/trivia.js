@@ -8,16 +8,13 @@ const tapFirstVisible = async (locators) => {
   }
 };
 
-// It never taps "See score", so the playfield stays on screen.
 export const playMove = async (app, moveIndex) => {
-  if (await app.getButton("See score").isVisible()) {
-    return;
-  }
   const hasEmptyEntry = await app.page
     .getByLabel("Your answer: nothing yet")
     .isVisible();
   await tapFirstVisible([
     app.getButton("Next"),
+    app.getButton("See score"),
     app.getButton(hasEmptyEntry ? String(moveIndex % 10) : "Check"),
     app.page.getByTestId("choice").nth(moveIndex % 4),
   ]);
