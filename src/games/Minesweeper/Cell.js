@@ -24,6 +24,9 @@ const FLAGGED_COLOR = mixColors(COLORS.teal, COLORS.white, 0.6);
 const PIECE_SIZE = 0.86;
 const EXPLOSION_SIZE = 1.5;
 
+// The shine is barely visible on smaller cells, and doubles the views to mount.
+const MIN_SHINE_CELL_SIZE = 36;
+
 const KINDS = {
   covered: { hasCover: true },
   flagged: { hasCover: true, pieceName: "flag", color: FLAGGED_COLOR },
@@ -91,7 +94,9 @@ const Cell = ({
         isExploded && styles.raised,
       ]}
     >
-      {kind === "covered" && <View style={styles.shine} />}
+      {kind === "covered" && cellSize >= MIN_SHINE_CELL_SIZE && (
+        <View style={styles.shine} />
+      )}
       {isOverflagged && <View style={styles.errorDiamond} />}
       {hasNumber && (
         <Text
