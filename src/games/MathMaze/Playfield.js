@@ -6,7 +6,7 @@ import Board, { getCellSize } from "./Board";
 import { getAdvice, getMarks, isHintPending } from "./coach";
 import Controls from "./Controls";
 import { createGame } from "./game";
-import { formatMazeMessage, formatTile } from "./labels";
+import { formatTile } from "./labels";
 import { isWinningPath } from "./maze";
 import { dragThroughCells, listCrossedCells, tapCell } from "./pathInput";
 import { findHint } from "./solver";
@@ -25,6 +25,7 @@ import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useShake } from "../../hooks/useShake";
 import { useSizeClass } from "../../hooks/useSizeClass";
 import { useStableCallback } from "../../hooks/useStableCallback";
+import { formatMessage } from "../../i18n";
 
 // How long the reason for a block may replace the text of a hint.
 const BLOCK_OVER_HINT_MS = 2500;
@@ -125,7 +126,7 @@ const Playfield = (props) => {
   const header = (
     <View style={{ gap }}>
       <CoachMessage
-        message={formatMazeMessage(advice.key, advice.values)}
+        message={formatMessage(advice.key, advice.values)}
         expression={advice.expression}
         isHighlighted={Boolean(hint && !block)}
       />

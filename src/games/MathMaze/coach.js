@@ -1,10 +1,14 @@
 import LEVELS from "./levels.json";
 import { getTotal, parseTile } from "./maze";
 
-// Advice is `{ key, values, expression }`, with `key` under `games.mathmaze`.
+// Advice is `{ key, values, expression }`: a message and the face that says it.
 
 const LESSON_LEVEL = 1;
-const LESSON_KEYS = ["lessons.start", "lessons.firstStep", "lessons.undo"];
+const LESSON_KEYS = [
+  "games.mathmaze.lessons.start",
+  "games.mathmaze.lessons.firstStep",
+  "games.mathmaze.lessons.undo",
+];
 
 const findIntroducedOperator = (level) =>
   ["-", "*", "/"].find(
@@ -20,10 +24,12 @@ const getPromptKey = (path, level) => {
     return LESSON_KEYS[path.length - 1];
   }
   if (path.length > 1) {
-    return "prompts.walk";
+    return "games.mathmaze.prompts.walk";
   }
   const operator = findIntroducedOperator(level);
-  return operator ? `newOperators.${operator}` : "prompts.start";
+  return operator
+    ? `games.mathmaze.newOperators.${operator}`
+    : "games.mathmaze.prompts.start";
 };
 
 /** Returns what the mascot says about `path`, the latest `block` and the shown `hint`. */
@@ -33,26 +39,33 @@ export const getAdvice = ({ maze, path }, { level, block, hint }) => {
   const values = { total, target };
   const isAtExit = path.at(-1) === maze.exitCell;
   if (isAtExit && total === target) {
-    return { key: "prompts.win", values, expression: "cheering" };
+    return {
+      key: "games.mathmaze.prompts.win",
+      values,
+      expression: "cheering",
+    };
   }
   if (block && !isAtExit) {
     const { operand } = parseTile(maze.tiles[block.cell]);
     return {
-      key: `blocks.${block.reason}`,
+      key: `games.mathmaze.blocks.${block.reason}`,
       values: { total, operand },
       expression: "surprised",
     };
   }
   if (hint) {
     return {
-      key: `hints.${hint.kind}`,
+      key: `games.mathmaze.hints.${hint.kind}`,
       values: { total: hint.total, target },
       expression: "curious",
     };
   }
   if (isAtExit) {
     return {
-      key: total > target ? "prompts.tooHigh" : "prompts.tooLow",
+      key:
+        total > target
+          ? "games.mathmaze.prompts.tooHigh"
+          : "games.mathmaze.prompts.tooLow",
       values: { total, difference: Math.abs(total - target) },
       expression: "sad",
     };

@@ -1,7 +1,7 @@
 import { INVALID_MOVE } from "boardgame.io/core";
 
 import LEVELS from "./levels.json";
-import { isValidPath, isWinningPath } from "./maze";
+import { getSharedLength, isValidPath, isWinningPath } from "./maze";
 import { selectSymmetryMapping, transformCells } from "../../engine/symmetry";
 
 const RESULT_DELAY_MS = 1800;
@@ -28,7 +28,7 @@ export const createGame = (options) => ({
   },
   moves: {
     setPath: ({ G }, path) => {
-      if (!isValidPath(G.maze, path)) {
+      if (!isValidPath(G.maze, path, getSharedLength(G.path, path))) {
         return INVALID_MOVE;
       }
       G.path = path;

@@ -33,11 +33,13 @@ export const getTotal = (maze, path) =>
     maze.startTotal
   );
 
+const hasWall = (maze, cell, neighbor) =>
+  maze.walls.some((wall) => wall.includes(cell) && wall.includes(neighbor));
+
 /** Lists the cells that share an edge without a wall with `cell`. */
 export const listOpenNeighbors = (maze, cell) =>
   listEdgeNeighbors(maze, cell).filter(
-    (neighbor) =>
-      !maze.walls.some((wall) => wall.includes(cell) && wall.includes(neighbor))
+    (neighbor) => !hasWall(maze, cell, neighbor)
   );
 
 /** Returns why `path` cannot be extended to `cell`, or null if it can. */
@@ -49,7 +51,7 @@ export const getBlockReason = (maze, path, cell) => {
   if (!listEdgeNeighbors(maze, lastCell).includes(cell)) {
     return "distance";
   }
-  if (!listOpenNeighbors(maze, lastCell).includes(cell)) {
+  if (hasWall(maze, lastCell, cell)) {
     return "wall";
   }
   if (path.includes(cell)) {
@@ -60,11 +62,13 @@ export const getBlockReason = (maze, path, cell) => {
     : null;
 };
 
-export const isValidPath = (maze, path) =>
+/** Checks `path` after its first `knownLength` cells, which are taken as valid. */
+export const isValidPath = (maze, path, knownLength = 1) =>
   path[0] === maze.startCell &&
   path.every(
     (cell, index) =>
-      index === 0 || getBlockReason(maze, path.slice(0, index), cell) === null
+      index < knownLength ||
+      getBlockReason(maze, path.slice(0, index), cell) === null
   );
 
 export const isWinningPath = (maze, path) =>

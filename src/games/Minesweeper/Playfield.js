@@ -40,14 +40,13 @@ const CONTROLS_HEIGHTS = { compact: 48, regular: 56, tablet: 62 };
 const REFUSAL_DURATION_MS = 3000;
 const MIN_LARGE_OPENING_SIZE = 6;
 
-const formatAdvice = ({ key, values }) =>
-  formatMessage(`games.minesweeper.${key}`, values);
+const formatAdvice = ({ key, values }) => formatMessage(key, values);
 
 const getLessonAdvice = (board, hint) => ({
   key:
     hint.kind === "wrongFlag" || hint.mineCells.length > 0
-      ? "lessons.flag"
-      : "lessons.dig",
+      ? "games.minesweeper.lessons.flag"
+      : "games.minesweeper.lessons.dig",
   values: { reason: formatAdvice(getHintAdvice(board, hint)) },
   expression: "curious",
 });

@@ -1,7 +1,7 @@
 import { COVERED, FLAGGED, getFlagSurplus, OPEN } from "./minefield";
 import { findHint } from "./solver";
 
-// Advice is `{ key, values, expression }`, with `key` under `games.minesweeper`.
+// Advice is `{ key, values, expression }`: a message and the face that says it.
 
 const LESSON_LEVEL = 1;
 const LAST_LESSON_MOVE = 3;
@@ -42,7 +42,7 @@ export const getHintMarks = ({ kind, clueCells, safeCells, mineCells }) =>
 export const getHintAdvice = (board, hint) => {
   const value = board.values[hint.clueCells[0]];
   return {
-    key: `hints.${value === 0 ? "emptySafe" : hint.kind}`,
+    key: `games.minesweeper.hints.${value === 0 ? "emptySafe" : hint.kind}`,
     values: { value, count: hint.safeCells.length + hint.mineCells.length },
     expression: "curious",
   };
@@ -55,10 +55,10 @@ export const getHintAdvice = (board, hint) => {
 export const getRefusalAdvice = (board, cell) => {
   const expression = "surprised";
   if (board.statuses[cell] === FLAGGED) {
-    return { key: "refusals.flagged", expression };
+    return { key: "games.minesweeper.refusals.flagged", expression };
   }
   if (board.statuses[cell] === COVERED) {
-    return { key: "refusals.markedMine", expression };
+    return { key: "games.minesweeper.refusals.markedMine", expression };
   }
   const value = board.values[cell];
   const surplus = getFlagSurplus(board, cell);
@@ -66,7 +66,10 @@ export const getRefusalAdvice = (board, cell) => {
     return null;
   }
   return {
-    key: surplus > 0 ? "refusals.tooManyFlags" : "refusals.tooFewFlags",
+    key:
+      surplus > 0
+        ? "games.minesweeper.refusals.tooManyFlags"
+        : "games.minesweeper.refusals.tooFewFlags",
     values: { value, count: -surplus },
     expression,
   };
@@ -75,13 +78,18 @@ export const getRefusalAdvice = (board, cell) => {
 export const getPromptAdvice = (board, { level, tool, result }) => {
   if (result) {
     const expression = result === "win" ? "cheering" : "dizzy";
-    return { key: `prompts.${result}`, expression };
+    return { key: `games.minesweeper.prompts.${result}`, expression };
   }
   if (tool === "flag") {
-    return { key: "prompts.flag" };
+    return { key: "games.minesweeper.prompts.flag" };
   }
   if (board.values === null) {
-    return { key: "prompts.start" };
+    return { key: "games.minesweeper.prompts.start" };
   }
-  return { key: level === LESSON_LEVEL ? "prompts.chord" : "prompts.dig" };
+  return {
+    key:
+      level === LESSON_LEVEL
+        ? "games.minesweeper.prompts.chord"
+        : "games.minesweeper.prompts.dig",
+  };
 };

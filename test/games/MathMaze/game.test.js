@@ -57,8 +57,8 @@ test("the target total away from Exit does not win", () => {
 });
 
 test.each([
-  [[0, 1, 4, 7, 8], "prompts.tooHigh", 5],
-  [[0, 3, 6, 7, 8], "prompts.tooLow", 1],
+  [[0, 1, 4, 7, 8], "games.mathmaze.prompts.tooHigh", 5],
+  [[0, 3, 6, 7, 8], "games.mathmaze.prompts.tooLow", 1],
 ])(
   "a wrong total at Exit says by how much, and play goes on: %j",
   (path, key, difference) => {
@@ -72,11 +72,11 @@ test.each([
 );
 
 test.each([
-  [1, "lessons.start"],
-  [2, "prompts.start"],
-  [6, "newOperators.-"],
-  [16, "newOperators.*"],
-  [26, "newOperators./"],
+  [1, "games.mathmaze.lessons.start"],
+  [2, "games.mathmaze.prompts.start"],
+  [6, "games.mathmaze.newOperators.-"],
+  [16, "games.mathmaze.newOperators.*"],
+  [26, "games.mathmaze.newOperators./"],
 ])("level %i opens with the prompt %s", (level, key) => {
   expect(getAdvice({ maze: SAMPLE_MAZE, path: [0] }, { level }).key).toBe(key);
 });

@@ -34,7 +34,9 @@ test("a hint points to a wrong flag first", () => {
 
 test("a hint beside an empty cell does not speak of flags", () => {
   const board = parseBoard([".oo*"]);
-  expect(getHintAdvice(board, findHint(board)).key).toBe("hints.emptySafe");
+  expect(getHintAdvice(board, findHint(board)).key).toBe(
+    "games.minesweeper.hints.emptySafe"
+  );
 });
 
 test("a hint stays until its last target is solved", () => {
