@@ -8,6 +8,10 @@ import AppRoot from "../src/AppRoot";
 // Lottie's web player would otherwise fetch this file from a CDN.
 setWasmUrl(require("@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm"));
 
+// A browser would otherwise treat a sideways drag on a board as its Back gesture.
+document.documentElement.style.overscrollBehavior = "none";
+document.body.style.overscrollBehavior = "none";
+
 const url = new URL(window.location.href);
 const servicesPromise = createPreviewServices(new URLSearchParams(url.search));
 
