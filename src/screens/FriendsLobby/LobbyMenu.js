@@ -15,8 +15,8 @@ import { formatMessage } from "../../i18n";
 
 export const FRIENDS_GAMES = GAMES.filter((game) => game.supportsFriends);
 
-const RoleButton = ({ name, textSize, ...buttonProps }) => (
-  <View style={styles.role}>
+const RoleButton = ({ name, textSize, style, ...buttonProps }) => (
+  <View style={[styles.role, style]}>
     <Button
       label={formatMessage(`friends.lobby.${name}`)}
       size="large"
@@ -30,11 +30,12 @@ const RoleButton = ({ name, textSize, ...buttonProps }) => (
 
 const LobbyMenu = ({ playerName, gameId, onGameChange }) => {
   const theme = useTheme();
-  const { isCompact, isTablet } = useScreenSize();
+  const { isCompact, isLandscape, isTablet } = useScreenSize();
+  const isStacked = !isCompact && !isLandscape;
   const textSize = isTablet ? 18 : 14;
   return (
     <ScrollView
-      contentContainerStyle={[styles.content, { gap: isCompact ? 14 : 28 }]}
+      contentContainerStyle={[styles.content, { gap: isCompact ? 14 : 22 }]}
       showsVerticalScrollIndicator={false}
     >
       <View style={styles.centeredRow}>
@@ -42,7 +43,7 @@ const LobbyMenu = ({ playerName, gameId, onGameChange }) => {
         <Text
           variant="display"
           size={textSize + (isCompact ? 4 : 9)}
-          style={styles.text}
+          style={styles.filling}
         >
           {formatMessage("friends.lobby.greeting", { name: playerName })}
         </Text>
@@ -61,9 +62,10 @@ const LobbyMenu = ({ playerName, gameId, onGameChange }) => {
           />
         ))}
       </View>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <RoleButton
           name="host"
+          style={!isStacked && styles.filling}
           icon="wifi"
           color={COLORS.yellow}
           textSize={textSize}
@@ -73,6 +75,7 @@ const LobbyMenu = ({ playerName, gameId, onGameChange }) => {
         />
         <RoleButton
           name="join"
+          style={!isStacked && styles.filling}
           icon="search"
           textSize={textSize}
           onPress={() => router.navigate("/friends/join")}
@@ -86,7 +89,7 @@ const LobbyMenu = ({ playerName, gameId, onGameChange }) => {
         ]}
       >
         <Icon name="shield" size={28} color={theme.text} />
-        <Text size={textSize} style={styles.text}>
+        <Text size={textSize} style={styles.filling}>
           {formatMessage("friends.lobby.notice")}
         </Text>
       </View>
@@ -106,9 +109,10 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: "row", gap: 16 },
   centeredRow: { alignItems: "center", flexDirection: "row", gap: 10 },
-  role: { flex: 1, gap: 10 },
+  column: { gap: 14 },
+  role: { gap: 10 },
+  filling: { flex: 1 },
   notice: { borderRadius: 18, padding: 12 },
-  text: { flex: 1 },
 });
 
 export default LobbyMenu;
