@@ -209,7 +209,7 @@ describe("level and end", () => {
   test.each([
     [14, "lose"],
     [15, "win"],
-  ])("a full well after %d lines is a %s", (lineCount, result) => {
+  ])("a full well after %d lines has the result %s", (lineCount, result) => {
     const state = createState({ lineCount });
     while (!state.isOver) {
       runCommands(state, "drop");
