@@ -2,7 +2,6 @@ import { Fragment, memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { MAX_BALL_COUNT } from "./powerUps";
 import Icon from "../../components/Icon";
 import { COLORS } from "../../constants/colors";
 import BallTrail from "../../engine/BallTrail";
@@ -45,12 +44,12 @@ const Projectile = ({ state, scale }) => {
   );
 };
 
-/** Draws the pool of balls and the homing projectile, each with its trail. */
-const BallLayer = ({ state, scale }) => {
+/** Draws the balls and the homing projectile, each with its trail. */
+const BallLayer = ({ state, scale, ballCount, hasProjectile }) => {
   const trailProps = { state, scale, radius: BALL_RADIUS };
   return (
     <>
-      {listIndexes(MAX_BALL_COUNT).map((ballIndex) => (
+      {listIndexes(ballCount).map((ballIndex) => (
         <Fragment key={ballIndex}>
           <BallTrail
             {...trailProps}
@@ -66,12 +65,16 @@ const BallLayer = ({ state, scale }) => {
           />
         </Fragment>
       ))}
-      <BallTrail
-        {...trailProps}
-        getBall={getProjectile}
-        color={COLORS.yellow}
-      />
-      <Projectile state={state} scale={scale} />
+      {hasProjectile && (
+        <>
+          <BallTrail
+            {...trailProps}
+            getBall={getProjectile}
+            color={COLORS.yellow}
+          />
+          <Projectile state={state} scale={scale} />
+        </>
+      )}
     </>
   );
 };

@@ -95,4 +95,9 @@ const BrickLayer = ({ stageIndex, bricks }) => {
   );
 };
 
-export default memo(BrickLayer);
+// Every status carries a new `bricks` array, changed or not.
+const arePropsEqual = (previous, next) =>
+  previous.stageIndex === next.stageIndex &&
+  previous.bricks.every((hitPoints, cell) => hitPoints === next.bricks[cell]);
+
+export default memo(BrickLayer, arePropsEqual);

@@ -109,8 +109,9 @@ const Playfield = (props) => {
     onRelease: launchBall,
   });
 
+  const status = latestStatus ?? rules.getStatus(initialState);
   const { phase, stageIndex, bricks, brickCount, lifeCount, comboCount } =
-    latestStatus ?? rules.getStatus(initialState);
+    status;
 
   return (
     <PlayfieldLayout
@@ -149,7 +150,12 @@ const Playfield = (props) => {
           </PopIn>
           <ParticleLayer state={state} scale={scale} />
           <FloatingLabels ref={labelsRef} />
-          <PowerUpLayer state={state} scale={scale} />
+          <PowerUpLayer
+            fallingKinds={status.fallingKinds}
+            activeKinds={status.activeKinds}
+            state={state}
+            scale={scale}
+          />
           <AimGuide state={state} scale={scale} />
           <CatPaddle
             state={state}
@@ -158,7 +164,12 @@ const Playfield = (props) => {
             color={COLORS.yellow}
             expression={PHASE_EXPRESSIONS[phase]}
           />
-          <BallLayer state={state} scale={scale} />
+          <BallLayer
+            ballCount={status.ballCount}
+            hasProjectile={status.hasProjectile}
+            state={state}
+            scale={scale}
+          />
           {phase === "cleared" && <ClearedBanner scale={scale} />}
         </View>
       </CourtView>

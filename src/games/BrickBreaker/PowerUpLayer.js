@@ -6,13 +6,13 @@ import Animated, {
 } from "react-native-reanimated";
 
 import PowerUpIcon, { POWER_UP_COLORS } from "./PowerUpIcon";
-import { EFFECT_STEPS, POWER_UP_KINDS, POWER_UP_RADIUS } from "./powerUps";
+import { EFFECT_STEPS, POWER_UP_RADIUS } from "./powerUps";
 import { COLORS } from "../../constants/colors";
 
 const SWAY_RADIANS = 0.25;
 const SWAY_PERIOD_UNITS = 7;
 
-const FallingPowerUp = ({ state, kind, scale }) => {
+const FallingPowerUp = memo(function FallingPowerUp({ state, kind, scale }) {
   const size = 2.3 * POWER_UP_RADIUS * scale;
   const motionStyle = useAnimatedStyle(() => {
     const powerUp = state.get().powerUps.find((other) => other.kind === kind);
@@ -34,9 +34,9 @@ const FallingPowerUp = ({ state, kind, scale }) => {
       <PowerUpIcon kind={kind} size={size} />
     </Animated.View>
   );
-};
+});
 
-const EffectTimer = ({ state, kind, scale }) => {
+const EffectTimer = memo(function EffectTimer({ state, kind, scale }) {
   const fraction = useDerivedValue(
     () => state.get().effectSteps[kind] / EFFECT_STEPS[kind]
   );
@@ -60,17 +60,17 @@ const EffectTimer = ({ state, kind, scale }) => {
       </View>
     </Animated.View>
   );
-};
+});
 
 /** Draws the falling power-ups and the time left on each effect. */
-const PowerUpLayer = ({ state, scale }) => (
+const PowerUpLayer = ({ state, scale, fallingKinds, activeKinds }) => (
   <>
     <View style={[styles.timers, { padding: 2.5 * scale }]}>
-      {Object.keys(EFFECT_STEPS).map((kind) => (
+      {activeKinds.map((kind) => (
         <EffectTimer key={kind} state={state} kind={kind} scale={scale} />
       ))}
     </View>
-    {POWER_UP_KINDS.map((kind) => (
+    {fallingKinds.map((kind) => (
       <FallingPowerUp key={kind} state={state} kind={kind} scale={scale} />
     ))}
   </>
@@ -78,10 +78,10 @@ const PowerUpLayer = ({ state, scale }) => (
 
 const styles = StyleSheet.create({
   powerUp: { left: 0, position: "absolute", top: 0 },
-  timers: { flexDirection: "row", justifyContent: "space-between" },
+  timers: { flexDirection: "row", gap: 12 },
   timer: { alignItems: "center", flexDirection: "row", gap: 3 },
   track: { backgroundColor: COLORS.outline, borderRadius: 10, padding: 2 },
   bar: { borderRadius: 8, flex: 1, transformOrigin: "left" },
 });
 
-export default memo(PowerUpLayer);
+export default PowerUpLayer;

@@ -50,6 +50,7 @@ export const damageBrick = (state, cell, damage) => {
 const launchProjectile = (state) => {
   const cell = state.bricks.findIndex((hitPoints) => hitPoints > 0);
   state.projectile = resetTail({ x: state.paddle.x, y: state.paddle.y, cell });
+  state.hasStatusChanged = true;
   emitFeedback(state, "hint");
   emitEvent(state, { type: "assist", x: state.paddle.x, y: state.paddle.y });
 };

@@ -71,7 +71,10 @@ export const createInitialState = (options) => ({
   particlePool: createParticlePool(),
 });
 
-/** Returns the part of `state` that React draws. */
+/**
+ * Returns the part of `state` that React draws. It is reported when a ball or
+ * power-up appears, so that its view mounts; a view hides itself afterwards.
+ */
 export const getStatus = (state) => ({
   phase: state.phase,
   stageIndex: state.stageIndex,
@@ -79,6 +82,12 @@ export const getStatus = (state) => ({
   brickCount: state.brickCount,
   lifeCount: state.lifeCount,
   comboCount: state.comboCount,
+  ballCount: state.balls.length,
+  hasProjectile: state.projectile !== null,
+  fallingKinds: state.powerUps.map((powerUp) => powerUp.kind),
+  activeKinds: Object.keys(state.effectSteps).filter(
+    (kind) => state.effectSteps[kind] > 0
+  ),
 });
 
 /** Returns the launch angle in radians from vertical, which oscillates during "aim". */
@@ -154,6 +163,7 @@ const advancePlay = (state) => {
 const startTurn = (state) => {
   Object.assign(state, createTurnFields(state.paddle.x));
   state.hasStatusChanged = true;
+  emitFeedback(state, "turn");
 };
 
 /** `input.commands` may hold "launch". */

@@ -32,7 +32,7 @@ const DROP_PROBABILITIES = {
   life: 0.008,
 };
 
-export const POWER_UP_KINDS = Object.keys(DROP_PROBABILITIES);
+const POWER_UP_KINDS = Object.keys(DROP_PROBABILITIES);
 
 /** Returns the state fields of a turn without power-ups. At most one of each kind falls at once. */
 export const createPowerUpFields = () => ({
@@ -69,10 +69,10 @@ const collectPowerUp = (state, powerUp) => {
     addBalls(state);
   } else if (kind === "life") {
     state.lifeCount = Math.min(MAX_LIFE_COUNT, state.lifeCount + 1);
-    state.hasStatusChanged = true;
   } else {
     state.effectSteps[kind] = EFFECT_STEPS[kind];
   }
+  state.hasStatusChanged = true;
   emitFeedback(state, "bonus");
   emitEvent(state, { type: "powerUp", kind, x, y });
 };

@@ -185,6 +185,13 @@ describe("power-ups", () => {
     expect(collectPowerUp("life", { lifeCount }).lifeCount).toBe(expectedCount);
   });
 
+  test.each([
+    ["multiball", { ballCount: 3 }],
+    ["slow", { activeKinds: ["slow"] }],
+  ])("%s reports a status that mounts its view", (kind, status) => {
+    expect(collectPowerUp(kind).events.at(-1)).toMatchObject({ status });
+  });
+
   test("a missed power-up has no effect", () => {
     const powerUps = [{ kind: "life", x: 5, y: 140 }];
     const state = createPlay([createRisingBall()], {}, { powerUps });
