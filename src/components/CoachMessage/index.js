@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useScreenSize } from "../../hooks/useScreenSize";
+import { useSizeClass } from "../../hooks/useSizeClass";
 import { useTheme } from "../../hooks/useTheme";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../CatFace";
 import PopIn from "../PopIn";
@@ -18,13 +18,7 @@ const SIZES = {
   tablet: { height: 92, faceSize: 64, fontSize: 18, lineHeight: 21 },
 };
 
-const useCoachSize = () => {
-  const { isTablet, isCompact } = useScreenSize();
-  if (isTablet) {
-    return SIZES.tablet;
-  }
-  return isCompact ? SIZES.compact : SIZES.regular;
-};
+const useCoachSize = () => SIZES[useSizeClass()];
 
 /** Returns the height of CoachMessage on this screen, for `headerHeight`. */
 export const useCoachMessageHeight = () => useCoachSize().height;

@@ -8,6 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { COLORS } from "../../constants/colors";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import Text from "../Text";
 
 const MAX_LABEL_COUNT = 5;
@@ -16,13 +17,18 @@ const RISE_DISTANCE = 44;
 const DURATION_MS = 900;
 
 const FloatingLabel = memo(function FloatingLabel({ x, y, text, color }) {
+  const { isTablet } = useScreenSize();
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATION_MS }));
   }, [progress]);
   const riseStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.75, 1], [1, 1, 0]),
-    transform: [{ translateY: -RISE_DISTANCE * progress.get() }],
+    transform: [
+      { translateY: -RISE_DISTANCE * progress.get() },
+      {
+        scale: interpolate(progress.get(), [0, 0.12, 0.85, 1], [0.6, 1, 1, 0]),
+      },
+    ],
   }));
   return (
     <Animated.View
@@ -33,7 +39,11 @@ const FloatingLabel = memo(function FloatingLabel({ x, y, text, color }) {
       ]}
     >
       <View style={[styles.pill, { backgroundColor: color ?? COLORS.yellow }]}>
-        <Text variant="display" size={17} color={COLORS.textPrimary}>
+        <Text
+          variant="display"
+          size={isTablet ? 26 : 17}
+          color={COLORS.textPrimary}
+        >
           {text}
         </Text>
       </View>
@@ -46,7 +56,7 @@ const FloatingLabel = memo(function FloatingLabel({ x, y, text, color }) {
  * floats a label up from that point without rendering the parent.
  */
 const FloatingLabels = ({ ref }) => {
-  // A faded label stays mounted until it is displaced: removing it would cost a commit.
+  // A finished label stays mounted until it is displaced: removing it would cost a commit.
   const [labels, setLabels] = useState([]);
   useImperativeHandle(
     ref,
@@ -73,7 +83,7 @@ const styles = StyleSheet.create({
   label: { alignItems: "center", position: "absolute", width: LABEL_WIDTH },
   pill: {
     borderColor: COLORS.outline,
-    borderRadius: 14,
+    borderRadius: 20,
     borderWidth: 2,
     paddingHorizontal: 8,
     paddingVertical: 1,

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { useTheme } from "../../hooks/useTheme";
 import Text from "../Text";
 
 export const PLAYER_BADGES_HEIGHT = 58;
 export const PLAYER_EMBLEM_SIZE = 38;
+
+const MIN_REGULAR_WIDTH = 360;
 
 /**
  * Two name plates. Each of `players` is `{ name, caption, emblem }`, and the
@@ -12,6 +15,7 @@ export const PLAYER_EMBLEM_SIZE = 38;
  */
 const PlayerBadges = ({ players, activeIndex }) => {
   const theme = useTheme();
+  const { width } = useScreenSize();
   return (
     <View style={styles.row}>
       {players.map(({ name, caption, emblem }, index) => (
@@ -29,7 +33,11 @@ const PlayerBadges = ({ players, activeIndex }) => {
         >
           {emblem}
           <View style={styles.texts}>
-            <Text variant="display" size={18} numberOfLines={1}>
+            <Text
+              variant="display"
+              size={width < MIN_REGULAR_WIDTH ? 15 : 18}
+              numberOfLines={1}
+            >
               {name}
             </Text>
             <Text size={13} isSecondary numberOfLines={1}>

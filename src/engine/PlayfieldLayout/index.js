@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
+import BoardOverlay from "../BoardOverlay";
 import { SIDE_PANEL_GAP } from "../layout";
 
 /**
@@ -27,6 +28,7 @@ const PlayfieldLayout = ({ layout, header, controls, gesture, children }) => {
         style={{ width: layout.boardWidth, height: layout.boardHeight }}
       >
         {children}
+        <BoardOverlay />
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import { getAppearance } from "./appearance";
 import * as rules from "./game";
 import RoundTracker from "./RoundTracker";
 import Stage from "./Stage";
+import BoardOverlay from "../../engine/BoardOverlay";
 import { useGameLoop } from "../../engine/useGameLoop";
 import { useTouchGesture } from "../../engine/useTouchGesture";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -126,6 +127,7 @@ const Playfield = (props) => {
             </View>
           ))}
         </View>
+        <BoardOverlay />
       </View>
     </GestureDetector>
   );

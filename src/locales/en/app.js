@@ -88,6 +88,7 @@ export default {
       rounds: "Rounds",
       milliseconds: "Average",
     },
+    noAverage: "–",
     pause: "Pause",
     paused: "Paused",
     resume: "Resume",

@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import Panel from "../../components/Panel";
-import PopIn from "../../components/PopIn";
+import Callout from "../../components/Callout";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -26,26 +25,15 @@ const Countdown = ({ onComplete }) => {
     { restartKey: count }
   );
   return (
-    <View testID="countdown" style={styles.layer}>
-      <PopIn key={count}>
-        <Panel color={COLORS.yellow} style={styles.disc}>
-          <Text variant="display" size={64} color={COLORS.textPrimary}>
-            {count}
-          </Text>
-        </Panel>
-      </PopIn>
-    </View>
+    <Callout key={count} testID="countdown" style={styles.disc}>
+      <Text variant="display" size={64} color={COLORS.textPrimary}>
+        {count}
+      </Text>
+    </Callout>
   );
 };
 
 const styles = StyleSheet.create({
-  layer: {
-    alignItems: "center",
-    inset: 0,
-    justifyContent: "center",
-    pointerEvents: "none",
-    position: "absolute",
-  },
   disc: {
     alignItems: "center",
     borderRadius: DIAMETER / 2,

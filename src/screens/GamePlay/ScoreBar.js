@@ -17,7 +17,11 @@ const ScoreCounter = ({ game, session, isStacked }) => {
   return (
     <Counter
       label={formatMessage(`play.scoreLabels.${game.scoreUnit}`)}
-      value={formatInteger(score)}
+      value={
+        score === 0 && game.scoreUnit === "milliseconds"
+          ? formatMessage("play.noAverage")
+          : formatInteger(score)
+      }
       isStacked={isStacked}
     />
   );

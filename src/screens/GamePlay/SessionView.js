@@ -11,6 +11,7 @@ import KeepAwake from "../../components/KeepAwake";
 import Screen from "../../components/Screen";
 import { FontScalingContext } from "../../components/Text";
 import { SCREEN_PADDING } from "../../constants/theme";
+import { BoardOverlayContext } from "../../engine/BoardOverlay";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
@@ -55,6 +56,16 @@ const SessionView = ({ game, session, Playfield, onRestart }) => {
     return false;
   };
 
+  const boardOverlays = {
+    ready: (
+      <StartPrompt
+        message={formatMessage(`games.${game.id}.startPrompt`)}
+        onStart={startGame}
+      />
+    ),
+    countdown: <Countdown onComplete={startGame} />,
+  };
+
   const pauseMenu = phase === "paused" && (
     <PauseMenu
       game={game}
@@ -78,33 +89,28 @@ const SessionView = ({ game, session, Playfield, onRestart }) => {
             onStartShouldSetResponderCapture={handleTouchStart}
             style={[styles.playArea, phase === "paused" && styles.hidden]}
           >
-            <Playfield
-              options={session.options}
-              savedState={session.savedState}
-              contentCursor={session.contentCursor}
-              isPaused={isPaused}
-              size={{
-                width: screenSize.width - 2 * SCREEN_PADDING,
-                height:
-                  screenSize.height -
-                  SCORE_BAR_HEIGHT -
-                  BAR_GAP -
-                  BOTTOM_MARGIN,
-              }}
-              onScoreChange={session.setScore}
-              onSave={session.saveState}
-              onTimePenalty={session.addTimePenalty}
-              onLevelComplete={session.completeLevel}
-              onCursorChange={session.setContentCursor}
-              onEnd={handleEnd}
-            />
-            {phase === "ready" && (
-              <StartPrompt
-                message={formatMessage(`games.${game.id}.startPrompt`)}
-                onStart={startGame}
+            <BoardOverlayContext value={boardOverlays[phase] ?? null}>
+              <Playfield
+                options={session.options}
+                savedState={session.savedState}
+                contentCursor={session.contentCursor}
+                isPaused={isPaused}
+                size={{
+                  width: screenSize.width - 2 * SCREEN_PADDING,
+                  height:
+                    screenSize.height -
+                    SCORE_BAR_HEIGHT -
+                    BAR_GAP -
+                    BOTTOM_MARGIN,
+                }}
+                onScoreChange={session.setScore}
+                onSave={session.saveState}
+                onTimePenalty={session.addTimePenalty}
+                onLevelComplete={session.completeLevel}
+                onCursorChange={session.setContentCursor}
+                onEnd={handleEnd}
               />
-            )}
-            {phase === "countdown" && <Countdown onComplete={startGame} />}
+            </BoardOverlayContext>
           </View>
         </View>
       </FontScalingContext>
