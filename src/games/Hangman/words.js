@@ -12,8 +12,8 @@ const WORDS_BY_CATEGORY = {
     sparrow stork swan toucan turkey vulture woodpecker`,
   sea: `
     anchor clam clownfish coral crab dolphin island jellyfish lobster octopus
-    oyster pearl reef salmon seahorse seal seashell seaweed shark shipwreck
-    shrimp squid starfish stingray swordfish tuna turtle walrus wave whale`,
+    orca oyster pearl reef salmon seahorse seal seashell seaweed shark shrimp
+    squid starfish stingray swordfish tuna turtle walrus wave whale`,
   produce: `
     apple apricot avocado banana bean blueberry broccoli cabbage carrot celery
     cherry coconut corn cucumber garlic grape kiwi lemon lettuce lime mango
@@ -29,10 +29,10 @@ const WORDS_BY_CATEGORY = {
     freckle hair hand head heart heel knee mouth muscle neck nose shoulder
     skeleton skin stomach thumb tongue tooth wrist`,
   clothes: `
-    apron belt boots bracelet button collar costume dress glasses gloves helmet
-    hoodie jacket jeans mittens necklace pocket raincoat sandals scarf shirt
-    shoes shorts skirt sleeve slippers socks sweater swimsuit trousers uniform
-    zipper`,
+    apron belt boots bracelet cardigan coat costume dress glasses gloves helmet
+    hoodie jacket jeans mittens necklace poncho raincoat sandals scarf shirt
+    shoes shorts skirt slippers socks sunglasses sweater swimsuit trousers
+    uniform watch`,
   home: `
     bathroom bedroom blanket bowl broom carpet ceiling chair chimney clock
     cupboard curtain cushion door doorbell drawer fork fridge garage kettle
