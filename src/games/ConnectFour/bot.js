@@ -8,7 +8,7 @@ const SKILLS = {
   medium: { winRate: 1, blockRate: 1, searchRate: 0.7, maxDepth: 2 },
   hard: { winRate: 1, blockRate: 1, searchRate: 1, maxDepth: 42 },
 };
-const MAX_NODE_COUNT = 12_000;
+const MAX_NODE_COUNT = 10_000;
 
 /**
  * Returns the column, 0 to 6, that the computer plays as `playerNumber` on an
