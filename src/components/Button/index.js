@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { COLORS } from "../../constants/colors";
@@ -72,4 +73,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
 });
 
-export default Button;
+export default memo(Button);

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
 import Button from "../Button";
@@ -13,4 +15,4 @@ const FinishButton = (buttonProps) => (
   />
 );
 
-export default FinishButton;
+export default memo(FinishButton);

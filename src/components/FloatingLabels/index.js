@@ -90,4 +90,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default FloatingLabels;
+export default memo(FloatingLabels);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
   container: { justifyContent: "center", minHeight: STATUS_MESSAGE_HEIGHT },
 });
 
-export default StatusMessage;
+export default memo(StatusMessage);

@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, memo, useContext } from "react";
 import { Text as NativeText, StyleSheet } from "react-native";
 
 import { FONTS, MAX_FONT_SCALE } from "../../constants/theme";
@@ -46,4 +46,4 @@ const styles = StyleSheet.create({
   centered: { textAlign: "center" },
 });
 
-export default Text;
+export default memo(Text);

@@ -32,18 +32,28 @@ const SessionView = ({ game, session, Playfield, onRestart }) => {
     game,
     session
   );
-  const [resultDelayMs, setResultDelayMs] = useState(null);
+  const [ending, setEnding] = useState(null);
   const isPaused = phase !== "running" && phase !== "ended";
 
   useBackButton(pauseGame);
-  usePausableTimeout(() => router.replace("/result"), resultDelayMs);
+  usePausableTimeout(
+    () => playFeedback(END_FEEDBACK[ending.result]),
+    ending && ending.feedbackDelayMs
+  );
+  usePausableTimeout(
+    () => router.replace("/result"),
+    ending && ending.resultDelayMs
+  );
 
   const handleEnd = useStableCallback(
-    ({ resultDelayMs: delayMs = DEFAULT_RESULT_DELAY_MS, ...outcome }) => {
+    ({
+      feedbackDelayMs = 0,
+      resultDelayMs = DEFAULT_RESULT_DELAY_MS,
+      ...outcome
+    }) => {
       if (session.endSession(outcome)) {
-        playFeedback(END_FEEDBACK[outcome.result]);
         setPhase("ended");
-        setResultDelayMs(delayMs);
+        setEnding({ result: outcome.result, feedbackDelayMs, resultDelayMs });
       }
     }
   );
