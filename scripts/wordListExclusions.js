@@ -23,19 +23,19 @@ export const OFFENSIVE_WORDS = splitWords(`
 
 /** Words with a violent, sexual, medical, religious, insulting or drug-related sense. */
 export const UNSUITABLE_WORDS = splitWords(`
-  abort abuse agony arson bawdy bible bigot blood booby booty booze bosom bowel
-  brawl bribe brute bully butte butts buxom caste choke cider cigar cocky colic
-  colon crazy crime crook cruel crypt curse damns death deity demon devil dopey
-  dread drown drunk dummy dumpy dunce dwarf dying enema erect faith fatal fatty
-  felon fetus fiend fight filth flesh flirt freak gayer ghoul godly grave groin
-  gross harem haunt hippy idiot kinky knife lager leper loony loser lover lurid
-  lusts lusty lymph lynch macho madam mania manic moist moron mourn mucus muffs
-  naked ninny noose nuder nymph obese opium ovary pagan pansy papal penal poker
-  polio polyp poops prude psalm pudgy punch queer rabbi rabid razor retch rifle
-  saint saucy screw serum sexes shaft shoot skull slain slash slave smack smite
-  smuts snare snuff sober spank spasm spear sperm spook stalk strip swear swine
-  thong tipsy toxic toxin tramp tribe trump tumor ulcer unman urine uteri venom
-  vicar virus vodka vomit wager whack widow woody wound wrath
+  abort abuse agony arson bawdy bible bigot bleed blood booby booty booze bosom
+  bowel brawl bribe brute bully butte butts buxom caste choke cider cigar cocky
+  colic colon crazy crime crook cruel crypt curse damns death deity demon devil
+  dopey dread drown drunk dummy dumpy dunce dwarf dying enema erect faith fatal
+  fatty felon fetus fiend fight filth flesh flirt freak gayer ghoul godly grave
+  groin gross harem haunt hippy idiot kinky knife lager leper loony loser lover
+  lurid lusts lusty lymph lynch macho madam mania manic moist moron mourn mucus
+  muffs naked ninny noose nuder nymph obese opium ovary pagan pansy papal penal
+  poker polio polyp poops prude psalm pudgy punch queer rabbi rabid razor retch
+  rifle saint saucy screw serum sexes shaft shoot skull slain slash slave smack
+  smite smuts snare snuff sober spank spasm spear sperm spook stalk strip swear
+  swine thong tipsy toxic toxin tramp tribe trump tumor ulcer unman urine uteri
+  venom vicar virus vodka vomit wager whack widow woody wound wrath
 `);
 
 /** Irregular plurals, past forms, -ing forms and comparatives that the suffix rules miss. */

@@ -30,7 +30,7 @@ test("every answer is an accepted guess", () => {
 
 test("the only answers that end like a plural or past tense are neither", () => {
   expect(ANSWERS.filter((word) => /([^s]s|ed)$/.test(word)).join(" ")).toBe(
-    "atlas bleed bonus breed focus greed minus oasis speed"
+    "atlas bonus breed focus greed minus oasis speed"
   );
 });
 
