@@ -1,4 +1,5 @@
 import { createGame } from "../../src/games/FiveLetters/game";
+import { listCenters } from "../support/centers";
 import { expect, test } from "../support/fixtures";
 import {
   continueWordRun,
@@ -6,7 +7,9 @@ import {
   typeLetters,
 } from "../support/wordGames";
 
-const FLIP_WAIT_MS = 1100;
+// Each letter's timer starts after a commit, which needs a slice of the fake clock.
+const FLIP_WAIT_MS = 1250;
+const ROUND_CARD_WAIT_MS = 750;
 
 const submitGuess = async (app, word) => {
   await typeLetters(app, word);
@@ -25,8 +28,13 @@ test("Five Letters plays by touch from Game Detail to Result", async ({
   await app.captureScreen("fiveletters-start");
 
   await submitGuess(app, "stare");
-  await submitGuess(app, (await app.readSavedG("fiveletters")).answer);
+  await typeLetters(app, (await app.readSavedG("fiveletters")).answer);
+  await app.tapButton("Enter");
   await app.advanceTime(500);
+  await expect(app.getText("80")).toBeHidden();
+  await expect(app.getButton("Finish")).toBeDisabled();
+  await app.advanceTime(FLIP_WAIT_MS + ROUND_CARD_WAIT_MS);
+  await expect(app.getText("80")).toBeVisible();
   await expect(app.getText("1 word found!")).toBeVisible();
   await app.captureScreen("fiveletters-solved");
 
@@ -51,14 +59,17 @@ test("an unknown word costs nothing, and a miss reveals the word and keeps the p
     wordNumber: 3,
   });
   await expect(getLetterKey(app, "l")).toHaveAccessibleName("L, Right spot");
+  await expect(
+    app.page.getByLabel("column 5: empty, T goes here")
+  ).toBeVisible();
   await app.captureScreen("fiveletters-play");
 
   await typeLetters(app, "az");
-  await app.tapButton("Enter");
   await expect(app.getText("Not in our word list")).toBeVisible();
+  await app.tapButton("Enter");
   await app.tapButton("Delete");
   await submitGuess(app, "t");
-  await app.advanceTime(500);
+  await app.advanceTime(ROUND_CARD_WAIT_MS);
   await expect(app.page.getByLabel("float", { exact: true })).toBeVisible();
   await app.captureScreen("fiveletters-end");
 
@@ -66,11 +77,18 @@ test("an unknown word costs nothing, and a miss reveals the word and keeps the p
   await expect(app.page.getByTestId("result-score")).toHaveText("140");
 });
 
-test("a relaunch keeps the typed letters, and a restart draws a new word", async ({
+test("overlapping taps both type, a relaunch keeps the letters, and a restart draws a new word", async ({
   app,
 }) => {
   await app.startGame("fiveletters");
-  await typeLetters(app, "a");
+  const [pointOfP, pointOfA] = await listCenters(
+    getLetterKey(app, "a").or(getLetterKey(app, "p"))
+  );
+  await app.touch.pressFinger(pointOfA, 0);
+  await app.touch.pressFinger(pointOfP, 1);
+  await app.touch.releaseFinger(0);
+  await app.touch.releaseFinger(1);
+  await expect(app.page.getByLabel("Row 1, column 2: P")).toBeVisible();
   const { answer } = await app.readSavedG("fiveletters");
 
   await app.relaunch("/game/fiveletters");

@@ -3,7 +3,7 @@ import { INVALID_MOVE } from "boardgame.io/core";
 import { advanceCursor, getPoolItem } from "./contentPool";
 
 const FINISH_RESULT_DELAY_MS = 300;
-const MISS_RESULT_DELAY_MS = 4000;
+const MISS_RESULT_DELAY_MS = 3400;
 
 export const isLetter = (value) => /^[a-z]$/.test(value);
 
@@ -18,6 +18,7 @@ export const solveWord = (G, points) => {
  * or the player finishes. `createRound(poolItem)` returns the fields of G for
  * one word, including `answer`. `moves` end a round by calling `solveWord` or by
  * setting `G.status` to "missed". `gameId` locates the summary strings.
+ * `missRevealMs` is how long the playfield takes to show a miss.
  */
 export const createWordRun = ({
   gameId,
@@ -25,6 +26,7 @@ export const createWordRun = ({
   contentCursor,
   createRound,
   moves,
+  missRevealMs,
 }) => {
   // The cursor advances when a word is drawn, so a restart never repeats it.
   const drawWord = (cursor, wordNumber) => ({
@@ -34,14 +36,14 @@ export const createWordRun = ({
     status: "playing",
   });
 
-  const createOutcome = (G, result, summaryName, resultDelayMs) => ({
+  const createOutcome = (G, result, summaryName, delays) => ({
     result,
     score: G.score,
     summary: {
       key: `games.${gameId}.summaries.${summaryName}`,
       values: { count: G.solvedCount, answer: G.answer },
     },
-    resultDelayMs,
+    ...delays,
   });
 
   return {
@@ -64,10 +66,15 @@ export const createWordRun = ({
     },
     endIf: ({ G }) => {
       if (G.status === "missed") {
-        return createOutcome(G, "lose", "missed", MISS_RESULT_DELAY_MS);
+        return createOutcome(G, "lose", "missed", {
+          feedbackDelayMs: missRevealMs,
+          resultDelayMs: missRevealMs + MISS_RESULT_DELAY_MS,
+        });
       }
       return G.isFinished
-        ? createOutcome(G, "done", "finished", FINISH_RESULT_DELAY_MS)
+        ? createOutcome(G, "done", "finished", {
+            resultDelayMs: FINISH_RESULT_DELAY_MS,
+          })
         : undefined;
     },
   };

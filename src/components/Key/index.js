@@ -41,4 +41,6 @@ const styles = StyleSheet.create({
   pressed: { transform: [{ translateY: 2 }, { scale: 0.94 }] },
 });
 
+export { styles as KEY_STYLES };
+
 export default Key;

@@ -1,28 +1,44 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import RoundCard from "./RoundCard";
 import FinishButton from "../../components/FinishButton";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { usePausableTimeout } from "../../hooks/usePausableTimeout";
+import Keyboard from "../Keyboard";
 import PlayfieldLayout from "../PlayfieldLayout";
+
+// Keeps a tap that was meant for a key from reaching the Next word button.
+const ROUND_CARD_DELAY_MS = 600;
 
 /**
  * The playfield of a `createWordRun` game: a status with Finish, the board
- * (`children`) and `keyboard`, which gives way to a card while `hasRoundCard`.
- * `game` is the result of `useTurnBasedGame`, and `layout` of `getWordRunLayout`.
+ * (`children`) and the keyboard, which gives way to a card after `isRoundOver`.
+ * `game` is the result of `useTurnBasedGame`, and `layout` of `useWordRunLayout`.
  */
 const WordRunLayout = ({
   gameId,
   game,
   layout,
   status,
-  keyboard,
-  hasRoundCard,
+  legend,
+  keyboardProps,
+  canFinish,
+  isRoundOver,
+  isPaused,
   children,
 }) => {
   const { G, ctx, moves, getState } = game;
   const { title, caption, announcement = title } = status;
   useAnnouncement(announcement);
+  const [cardWordNumber, setCardWordNumber] = useState(null);
+  const hasRoundCard = cardWordNumber === G.wordNumber;
+  usePausableTimeout(
+    () => setCardWordNumber(G.wordNumber),
+    isRoundOver ? ROUND_CARD_DELAY_MS : null,
+    { isPaused }
+  );
 
   // A second tap can arrive before the card unmounts.
   const startNextWord = () => {
@@ -43,7 +59,7 @@ const WordRunLayout = ({
       </View>
       <FinishButton
         size={layout.fontScale > 1 ? "medium" : "small"}
-        isDisabled={G.score === 0 || Boolean(ctx.gameover)}
+        isDisabled={!canFinish || Boolean(ctx.gameover)}
         onPress={moves.finish}
       />
     </View>
@@ -52,7 +68,13 @@ const WordRunLayout = ({
   // The keyboard stays mounted, so that the next word appears without delay.
   const controls = (
     <>
-      <View style={hasRoundCard && styles.hidden}>{keyboard}</View>
+      <View style={hasRoundCard && styles.hidden}>{legend}</View>
+      <Keyboard
+        {...keyboardProps}
+        width={layout.controlsWidth}
+        keyHeight={layout.keyHeight}
+        isHidden={hasRoundCard}
+      />
       {hasRoundCard && (
         <RoundCard
           gameId={gameId}

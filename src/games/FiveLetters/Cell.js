@@ -1,90 +1,102 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import FlipTransition from "./FlipTransition";
-import JumpTransition from "./JumpTransition";
+import AnimatedTile from "./AnimatedTile";
+import { getCellOffset } from "./geometry";
 import { formatGameMessage, getLetterLabel } from "./messages";
 import LetterStateBadge, {
   LETTER_STATE_COLORS,
 } from "../../components/LetterStateBadge";
 import LetterTile from "../../components/LetterTile";
-import PopIn from "../../components/PopIn";
+import Text from "../../components/Text";
+import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
 
 const MIN_BADGE_SIZE = 13;
 
-const renderTile = ({ letter, state, animation, columnIndex, size }) => {
-  const typedTile = <LetterTile letter={letter} width={size} />;
-  if (!state) {
-    return <PopIn fromScale={0.7}>{typedTile}</PopIn>;
+const getContentLabel = ({ letter, state, knownLetter }) => {
+  if (letter) {
+    return getLetterLabel(letter, state);
   }
-  const scoredTile = (
-    <LetterTile letter={letter} color={LETTER_STATE_COLORS[state]} width={size}>
-      <LetterStateBadge
-        state={state}
-        size={Math.max(size * 0.33, MIN_BADGE_SIZE)}
-        style={styles.badge}
-      />
-    </LetterTile>
-  );
-  if (animation === "flip") {
-    return (
-      <FlipTransition front={typedTile} columnIndex={columnIndex}>
-        {scoredTile}
-      </FlipTransition>
-    );
-  }
-  return animation === "jump" ? (
-    <JumpTransition distance={size * 0.35} columnIndex={columnIndex}>
-      {scoredTile}
-    </JumpTransition>
-  ) : (
-    scoredTile
-  );
+  return formatGameMessage(knownLetter ? "knownCell" : "emptyCell", {
+    letter: knownLetter?.toUpperCase(),
+  });
 };
 
-/** `animation` is "flip", "jump" or undefined. `isCursor` marks where the next letter goes. */
+const KnownLetter = ({ letter, size }) => (
+  <View
+    style={[
+      styles.knownLetter,
+      {
+        backgroundColor: useTheme().getTint(COLORS.teal),
+        borderRadius: size,
+        margin: size * 0.14,
+      },
+    ]}
+  >
+    <Text variant="heading" size={size * 0.42} isSecondary>
+      {letter}
+    </Text>
+  </View>
+);
+
+/** An empty cell shows `knownLetter`, which an earlier guess placed in its column. */
 const Cell = (props) => {
-  const { letter, state, rowIndex, columnIndex, size, isCursor } = props;
-  const theme = useTheme();
+  const { letter, state, knownLetter, rowIndex, columnIndex, size } = props;
   const position = formatMessage("common.cellPosition", {
     row: rowIndex + 1,
     column: columnIndex + 1,
   });
-  const content = letter
-    ? getLetterLabel(letter, state)
-    : formatGameMessage("emptyCell");
+  const tile = letter && (
+    <LetterTile
+      letter={letter}
+      color={props.isRejected ? COLORS.pink : LETTER_STATE_COLORS[state]}
+      width={size}
+    >
+      {state && (
+        <LetterStateBadge
+          state={state}
+          size={Math.max(size * 0.33, MIN_BADGE_SIZE)}
+          style={styles.badge}
+        />
+      )}
+    </LetterTile>
+  );
   return (
     <View
       accessible
       role="img"
-      aria-label={`${position}: ${content}`}
-      style={{
-        height: size,
-        width: size,
-      }}
+      aria-label={`${position}: ${getContentLabel(props)}`}
+      style={[
+        styles.cell,
+        { height: size, left: getCellOffset(columnIndex) * size, width: size },
+      ]}
     >
-      {letter && renderTile(props)}
-      {isCursor && (
-        <View
-          style={[
-            styles.cursor,
-            {
-              backgroundColor: theme.translucentCard,
-              borderColor: theme.text,
-              borderRadius: size * 0.22,
-            },
-          ]}
-        />
+      {tile && props.isAnimated ? (
+        <AnimatedTile
+          isFlipping={props.isFlipping}
+          jumpHeight={props.isWinning ? size * 0.35 : 0}
+          columnIndex={columnIndex}
+        >
+          {tile}
+        </AnimatedTile>
+      ) : (
+        tile
       )}
+      {!tile && knownLetter && <KnownLetter letter={knownLetter} size={size} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  cell: { position: "absolute" },
   badge: { position: "absolute", right: -5, top: -5 },
-  cursor: { borderStyle: "dashed", borderWidth: 2.5, flex: 1 },
+  knownLetter: {
+    alignItems: "center",
+    flex: 1,
+    justifyContent: "center",
+  },
 });
 
 export default memo(Cell);

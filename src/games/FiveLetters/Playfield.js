@@ -1,7 +1,7 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import Board from "./Board";
-import { ROW_FLIP_DURATION_MS } from "./FlipTransition";
+import { WORD_LENGTH } from "./dictionary";
 import {
   canTypeLetter,
   createGame,
@@ -11,124 +11,105 @@ import {
 } from "./game";
 import { BOARD_SIZE, getCellOffset, getCellSize } from "./geometry";
 import Legend, { LEGEND_HEIGHT } from "./Legend";
-import { formatGameMessage, getLetterLabel, getStatus } from "./messages";
+import { getKeyLabel, getStatus } from "./messages";
+import { useReveal } from "./useReveal";
 import FloatingLabels from "../../components/FloatingLabels";
-import Keyboard from "../../components/Keyboard";
 import { COLORS } from "../../constants/colors";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import WordRunLayout from "../../engine/WordRunLayout";
-import { getWordRunLayout } from "../../engine/WordRunLayout/layout";
+import { useWordRunLayout } from "../../engine/WordRunLayout/layout";
 import { useFeedback } from "../../hooks/useFeedback";
-import { usePausableTimeout } from "../../hooks/usePausableTimeout";
-import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
 
 const Playfield = (props) => {
-  const game = useTurnBasedGame(createGame, props);
-  const { G, moves, getState } = game;
   const playFeedback = useFeedback();
   const { shakeStyle, startShake } = useShake();
   const labelsRef = useRef(null);
-  const [draftError, setDraftError] = useState(null);
-  // The G whose guesses have finished flipping; keys and status follow it.
-  const [revealedG, setRevealedG] = useState(G);
-  const layout = getWordRunLayout(props.size, useScreenSize(), {
+  const [rejectedG, setRejectedG] = useState(null);
+  // The score bar gets the points of a word only when its last tile has flipped.
+  const game = useTurnBasedGame(createGame, {
+    ...props,
+    onScoreChange: () => {},
+  });
+  const { G, moves, getState } = game;
+  const layout = useWordRunLayout(props.size, {
     aspectRatio: BOARD_SIZE.width / BOARD_SIZE.height,
     legendHeight: LEGEND_HEIGHT,
   });
-  const revealedGuesses =
-    revealedG.wordNumber === G.wordNumber ? revealedG.guesses : [];
-  const revealedCount = revealedGuesses.length;
-  const isFlipping = revealedCount < G.guesses.length;
+  const guessIndex = G.guesses.length - 1;
+  const wordPoints = G.status === "solved" ? GUESS_POINTS[guessIndex] : 0;
 
-  const completeFlip = () => {
-    setRevealedG(G);
-    if (G.status === "solved") {
-      const guessIndex = G.guesses.length - 1;
-      playFeedback("correct");
-      labelsRef.current.showLabel({
-        x: layout.boardWidth / 2,
-        y: getCellSize(layout.boardWidth) * getCellOffset(guessIndex),
-        text: formatMessage("common.pointsGained", {
-          points: GUESS_POINTS[guessIndex],
-        }),
-      });
-    }
-  };
-  usePausableTimeout(completeFlip, isFlipping ? ROW_FLIP_DURATION_MS : null, {
-    isPaused: props.isPaused,
-    restartKey: G.guesses.length,
+  const reveal = useReveal(G, props.isPaused, () => {
+    playFeedback("correct");
+    labelsRef.current.showLabel({
+      x: layout.boardWidth / 2,
+      y: getCellSize(layout.boardWidth) * getCellOffset(guessIndex),
+      text: formatMessage("common.pointsGained", { points: wordPoints }),
+    });
   });
 
-  const typeLetter = useStableCallback((letter) => {
-    if (canTypeLetter(getState().G) && moves.typeLetter(letter)) {
-      setDraftError(null);
-      playFeedback("key");
-    }
-  });
+  const revealedScore = G.score - (reveal.isFlipping ? wordPoints : 0);
+  const { onScoreChange } = props;
+  useEffect(() => {
+    onScoreChange(revealedScore);
+  }, [onScoreChange, revealedScore]);
 
-  const deleteLetter = () => {
-    if (getState().G.draft && moves.deleteLetter()) {
-      setDraftError(null);
-      playFeedback("key");
+  const submitGuess = (currentG) => {
+    if (getDraftError(currentG)) {
+      setRejectedG(currentG);
+      startShake();
+      playFeedback("invalid");
+    } else if (moves.submitGuess()) {
+      playFeedback("tap");
     }
   };
 
-  const submitGuess = () => {
+  const handleKeyPress = useStableCallback((name) => {
     const currentG = getState().G;
     if (currentG.status !== "playing") {
       return;
     }
-    const error = getDraftError(currentG);
-    setDraftError(error);
-    if (error) {
-      startShake();
-      playFeedback("invalid");
-    } else if (moves.submitGuess()) {
-      playFeedback("flip");
+    if (name === "enter") {
+      submitGuess(currentG);
+      return;
     }
-  };
+    const next =
+      name === "delete"
+        ? currentG.draft && moves.deleteLetter()
+        : canTypeLetter(currentG) && moves.typeLetter(name);
+    if (next) {
+      playFeedback("key");
+    }
+  });
 
-  const keyboard = (
-    <>
-      <Legend fontScale={layout.fontScale} />
-      <Keyboard
-        width={layout.controlsWidth}
-        keyHeight={layout.keyHeight}
-        letterStates={getLetterStates(revealedGuesses, G.answer)}
-        getKeyLabel={getLetterLabel}
-        onLetterPress={typeLetter}
-        leftKey={{
-          label: formatGameMessage("delete"),
-          icon: "backspace",
-          color: COLORS.pink,
-          onPress: deleteLetter,
-        }}
-        rightKey={{
-          label: formatGameMessage("enter"),
-          icon: "right",
-          color: canTypeLetter(G) ? COLORS.blue : COLORS.yellow,
-          onPress: submitGuess,
-        }}
-      />
-    </>
-  );
+  // A full draft is checked as it is typed, and a short one only by Enter.
+  const isDraftFull = G.draft.length === WORD_LENGTH;
+  const draftError = isDraftFull || G === rejectedG ? getDraftError(G) : null;
 
   return (
     <WordRunLayout
       gameId="fiveletters"
       game={game}
       layout={layout}
-      status={getStatus(G, revealedCount, draftError)}
-      keyboard={keyboard}
-      hasRoundCard={G.status !== "playing" && !isFlipping}
+      status={getStatus(G, reveal.guessCount, draftError)}
+      legend={<Legend fontScale={layout.fontScale} />}
+      keyboardProps={{
+        letterStates: getLetterStates(G.guesses, G.answer, reveal.letterCount),
+        enterColor: isDraftFull && !draftError ? COLORS.yellow : COLORS.blue,
+        getKeyLabel,
+        onKeyPress: handleKeyPress,
+      }}
+      canFinish={revealedScore > 0}
+      isRoundOver={G.status !== "playing" && !reveal.isFlipping}
+      isPaused={props.isPaused}
     >
       <Board
         G={G}
-        revealedCount={revealedCount}
-        layout={layout}
+        reveal={reveal}
+        isDraftRejected={isDraftFull && Boolean(draftError)}
+        width={layout.boardWidth}
         shakeStyle={shakeStyle}
       />
       <FloatingLabels ref={labelsRef} />

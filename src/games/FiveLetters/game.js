@@ -7,6 +7,7 @@ import { createWordRun, isLetter, solveWord } from "../../engine/wordRun";
 /** The points for a word, indexed by the guess that solves it. */
 export const GUESS_POINTS = [100, 80, 60, 40, 20, 10];
 export const MAX_GUESS_COUNT = GUESS_POINTS.length;
+export const LETTER_REVEAL_MS = 170;
 
 const STATE_RANKS = { absent: 1, present: 2, correct: 3 };
 
@@ -31,19 +32,25 @@ export const scoreGuess = (guess, answer) => {
   });
 };
 
-/** Maps each guessed letter to the highest state that it has scored. */
-export const getLetterStates = (guesses, answer) => {
+/** Maps each of the first `letterCount` guessed letters to the highest state that it has scored. */
+export const getLetterStates = (guesses, answer, letterCount) => {
+  const letters = guesses.join("");
+  const states = guesses.flatMap((guess) => scoreGuess(guess, answer));
   const letterStates = {};
-  for (const guess of guesses) {
-    scoreGuess(guess, answer).forEach((state, index) => {
-      const letter = guess[index];
-      if (STATE_RANKS[state] > (STATE_RANKS[letterStates[letter]] ?? 0)) {
-        letterStates[letter] = state;
-      }
-    });
-  }
+  states.slice(0, letterCount).forEach((state, index) => {
+    const letter = letters[index];
+    if (STATE_RANKS[state] > (STATE_RANKS[letterStates[letter]] ?? 0)) {
+      letterStates[letter] = state;
+    }
+  });
   return letterStates;
 };
+
+/** Returns, for each position, the letter that one of `guesses` has there correctly, or null. */
+export const getKnownLetters = (guesses, answer) =>
+  [...answer].map((letter, index) =>
+    guesses.some((guess) => guess[index] === letter) ? letter : null
+  );
 
 export const canTypeLetter = (G) =>
   G.status === "playing" && G.draft.length < WORD_LENGTH;
@@ -88,4 +95,6 @@ export const createGame = (options, contentCursor) =>
     contentCursor,
     createRound: (answer) => ({ answer, guesses: [], draft: "" }),
     moves: { typeLetter, deleteLetter, submitGuess },
+    // The last tile needs one more interval to finish its flip.
+    missRevealMs: (WORD_LENGTH + 1) * LETTER_REVEAL_MS,
   });

@@ -1,5 +1,6 @@
 import { WORD_LENGTH } from "./dictionary";
 import { GUESS_POINTS, MAX_GUESS_COUNT, scoreGuess } from "./game";
+import { isLetter } from "../../engine/wordRun";
 import { formatMessage } from "../../i18n";
 
 export const formatGameMessage = (key, values) =>
@@ -12,6 +13,9 @@ export const getLetterLabel = (letter, state) =>
         state: formatGameMessage(`states.${state}`),
       })
     : letter.toUpperCase();
+
+export const getKeyLabel = (name, state) =>
+  isLetter(name) ? getLetterLabel(name, state) : formatGameMessage(name);
 
 const listLetterLabels = (guess, answer) =>
   scoreGuess(guess, answer).map((state, index) =>

@@ -29,6 +29,29 @@ const getStringPath = (balloon) => {
 const getTransform = (balloon) =>
   `translate(${balloon.x} ${balloon.y}) rotate(${(getLeanRadians(balloon) * 180) / Math.PI})`;
 
+const Balloon = memo(function Balloon({ balloon }) {
+  return (
+    <G
+      transform={getTransform(balloon)}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <Path
+        d={BALLOON_PATH}
+        fill={balloon.color}
+        stroke={COLORS.outline}
+        strokeWidth={2}
+      />
+      <Path
+        d={HIGHLIGHT_PATH}
+        fill="none"
+        stroke={COLORS.white}
+        strokeWidth={2.5}
+      />
+    </G>
+  );
+});
+
 const Balloons = ({ count, scale }) => {
   const theme = useTheme();
   const balloons = BALLOONS.slice(0, count);
@@ -44,25 +67,7 @@ const Balloons = ({ count, scale }) => {
         strokeWidth={1}
       />
       {balloons.map((balloon) => (
-        <G
-          key={balloon.color}
-          transform={getTransform(balloon)}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
-          <Path
-            d={BALLOON_PATH}
-            fill={balloon.color}
-            stroke={COLORS.outline}
-            strokeWidth={2}
-          />
-          <Path
-            d={HIGHLIGHT_PATH}
-            fill="none"
-            stroke={COLORS.white}
-            strokeWidth={2.5}
-          />
-        </G>
+        <Balloon key={balloon.color} balloon={balloon} />
       ))}
     </Svg>
   );

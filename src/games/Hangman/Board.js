@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -7,7 +8,7 @@ import Scene from "./Scene";
 import WordCell from "./WordCell";
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
@@ -25,6 +26,8 @@ export const getSceneHeight = ({ boardHeight, keyHeight }) =>
 
 const Board = ({ G, layout, shakeStyle, isPaused }) => {
   const theme = useTheme();
+  // The scene is the costliest part, so it follows the key and the word by a frame.
+  const sceneG = useDeferredValue(G);
   const { boardWidth, keyHeight, fontScale } = layout;
   const innerWidth = boardWidth - 2 * OUTLINE_WIDTH;
   const maxCellHeight = keyHeight * MAX_CELL_HEIGHT_RATIO;
@@ -37,14 +40,14 @@ const Board = ({ G, layout, shakeStyle, isPaused }) => {
   return (
     <Panel style={styles.board}>
       <Scene
-        G={G}
+        G={sceneG}
         width={innerWidth}
         height={getSceneHeight(layout)}
         fontScale={fontScale}
         isPaused={isPaused}
       />
       <View style={styles.wordArea}>
-        <PopIn key={G.wordNumber} fromScale={0.8} style={styles.content}>
+        <PopOnChange value={G.wordNumber} style={styles.content}>
           <View style={styles.clue}>
             <Icon name="bulb" size={20 * fontScale} color={theme.text} />
             <Text variant="display" size={19 * fontScale}>
@@ -63,7 +66,7 @@ const Board = ({ G, layout, shakeStyle, isPaused }) => {
               />
             ))}
           </Animated.View>
-        </PopIn>
+        </PopOnChange>
       </View>
     </Panel>
   );

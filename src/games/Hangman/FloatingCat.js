@@ -14,7 +14,7 @@ import BalloonBurst from "./BalloonBurst";
 import Balloons from "./Balloons";
 import Cat from "./Cat";
 import { BALLOONS, getAltitude, SPRITE_SIZE } from "./geometry";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 
 const ALTITUDE_SPRING = { damping: 9, stiffness: 60, mass: 1 };
 const SWAY_TIMING = { duration: 3600, easing: Easing.linear };
@@ -75,9 +75,9 @@ const FloatingCat = ({
       ]}
     >
       {!hasLanded && (
-        <PopIn key={`word-${wordNumber}`}>
+        <PopOnChange value={wordNumber} fromScale={0.4}>
           <Balloons count={balloonCount} scale={scale} />
-        </PopIn>
+        </PopOnChange>
       )}
       <Cat expression={expression} isSeated={hasLanded} scale={scale} />
       {hasBurst && (

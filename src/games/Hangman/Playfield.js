@@ -4,19 +4,13 @@ import Board, { getSceneHeight } from "./Board";
 import { createGame, getLetterStates, getWordPoints } from "./game";
 import { getKeyLabel, getStatus } from "./messages";
 import FloatingLabels from "../../components/FloatingLabels";
-import Keyboard from "../../components/Keyboard";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import WordRunLayout from "../../engine/WordRunLayout";
-import { getWordRunLayout } from "../../engine/WordRunLayout/layout";
+import { useWordRunLayout } from "../../engine/WordRunLayout/layout";
 import { useFeedback } from "../../hooks/useFeedback";
-import { usePausableTimeout } from "../../hooks/usePausableTimeout";
-import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
-
-// Keeps a tap that was meant for a key from reaching the Next word button.
-const ROUND_CARD_DELAY_MS = 600;
 
 const Playfield = (props) => {
   const game = useTurnBasedGame(createGame, props);
@@ -25,14 +19,7 @@ const Playfield = (props) => {
   const { shakeStyle, startShake } = useShake();
   const labelsRef = useRef(null);
   const [repeatedLetter, setRepeatedLetter] = useState(null);
-  const [cardWordNumber, setCardWordNumber] = useState(null);
-  const layout = getWordRunLayout(props.size, useScreenSize());
-
-  usePausableTimeout(
-    () => setCardWordNumber(G.wordNumber),
-    G.status === "playing" ? null : ROUND_CARD_DELAY_MS,
-    { isPaused: props.isPaused }
-  );
+  const layout = useWordRunLayout(props.size);
 
   const showPoints = (points) =>
     labelsRef.current.showLabel({
@@ -62,24 +49,20 @@ const Playfield = (props) => {
     }
   });
 
-  const keyboard = (
-    <Keyboard
-      width={layout.controlsWidth}
-      keyHeight={layout.keyHeight}
-      letterStates={getLetterStates(G)}
-      getKeyLabel={getKeyLabel}
-      onLetterPress={guessLetter}
-    />
-  );
-
   return (
     <WordRunLayout
       gameId="hangman"
       game={game}
       layout={layout}
       status={getStatus(G, repeatedLetter)}
-      keyboard={keyboard}
-      hasRoundCard={cardWordNumber === G.wordNumber}
+      keyboardProps={{
+        letterStates: getLetterStates(G),
+        getKeyLabel,
+        onKeyPress: guessLetter,
+      }}
+      canFinish={G.score > 0}
+      isRoundOver={G.status !== "playing"}
+      isPaused={props.isPaused}
     >
       <Board
         G={G}

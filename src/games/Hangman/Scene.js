@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -6,7 +7,7 @@ import { getBalloonCount } from "./game";
 import { MIN_SCENE_SIZE } from "./geometry";
 import { getBalloonsLabel } from "./messages";
 import Scenery from "./Scenery";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH, RADII } from "../../constants/theme";
@@ -47,7 +48,7 @@ const Scene = ({ G, width, height, fontScale, isPaused }) => {
         scale={scale}
         isPaused={isPaused}
       />
-      <PopIn key={balloonCount} fromScale={1.3} style={styles.counter}>
+      <PopOnChange value={balloonCount} fromScale={1.3} style={styles.counter}>
         <Svg width={22 * fontScale} height={22 * fontScale} viewBox="0 0 24 24">
           <Path
             d={BALLOON_ICON_PATH}
@@ -64,7 +65,7 @@ const Scene = ({ G, width, height, fontScale, isPaused }) => {
         >
           {balloonCount}
         </Text>
-      </PopIn>
+      </PopOnChange>
     </View>
   );
 };
@@ -91,4 +92,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Scene;
+export default memo(Scene);

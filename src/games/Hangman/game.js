@@ -6,6 +6,7 @@ import { createWordRun, isLetter, solveWord } from "../../engine/wordRun";
 export const BALLOON_COUNT = 7;
 
 const POINTS_PER_BALLOON = 10;
+const LANDING_MS = 600;
 
 /** Returns the number of balloons that have not popped. */
 export const getBalloonCount = ({ answer, guessedLetters }) =>
@@ -50,4 +51,5 @@ export const createGame = (options, contentCursor) =>
     contentCursor,
     createRound: (word) => ({ ...word, guessedLetters: [] }),
     moves: { guessLetter },
+    missRevealMs: LANDING_MS,
   });

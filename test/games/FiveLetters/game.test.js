@@ -5,6 +5,7 @@ import {
   canTypeLetter,
   createGame,
   getDraftError,
+  getKnownLetters,
   getLetterStates,
   scoreGuess,
 } from "../../../src/games/FiveLetters/game";
@@ -151,4 +152,26 @@ describe("a run", () => {
       summary: { values: { answer: "float", count: 2 } },
     });
   });
+});
+
+test("a key takes no state from a letter that is not yet revealed", () => {
+  expect(getLetterStates(["balsa"], "float", 2)).toEqual({
+    b: "absent",
+    a: "present",
+  });
+});
+
+test("the known letters are those that any guess placed correctly", () => {
+  expect(getKnownLetters(["allot", "frown"], "float")).toEqual([
+    "f",
+    "l",
+    "o",
+    null,
+    "t",
+  ]);
+});
+
+test("a miss ends the run at once, and delays its sound until the tiles have flipped", () => {
+  const { ctx } = submitWords(createClient(), WRONG_GUESSES);
+  expect(ctx.gameover).toMatchObject({ result: "lose", feedbackDelayMs: 1020 });
 });

@@ -27,6 +27,7 @@ export default {
   },
   letterLabel: "%{letter}, %{state}",
   emptyCell: "empty",
+  knownCell: "empty, %{letter} goes here",
   enter: "Enter",
   delete: "Delete",
   praise: [

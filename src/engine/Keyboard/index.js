@@ -1,0 +1,116 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { findKey, getKeyboardHeight, listKeys } from "./geometry";
+import KeyboardKey from "./KeyboardKey";
+import LetterTile from "../../components/LetterTile";
+import { COLORS } from "../../constants/colors";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { useTouchGesture } from "../useTouchGesture";
+import { isLetter } from "../wordRun";
+
+/** Shows the pressed letter above the finger that covers its key. */
+const KeyPreview = ({ name, frame: { left, top, width, height } }) => (
+  <View
+    aria-hidden
+    style={[
+      styles.preview,
+      { left: left + (width - height) / 2, top: top - height * 1.1 },
+    ]}
+  >
+    <LetterTile letter={name} color={COLORS.blue} width={height} />
+  </View>
+);
+
+/**
+ * The keyboard of the word games. It calls `onKeyPress(name)` when any finger
+ * touches down, so overlapping taps all count. `name` is a lowercase letter or,
+ * if `enterColor` is set, "delete" or "enter". `letterStates` maps a letter to
+ * "correct", "present" or "absent". `getKeyLabel(name, state)` and `onKeyPress`
+ * must keep their identity, because keys are memoised.
+ */
+const Keyboard = ({
+  width,
+  keyHeight,
+  letterStates,
+  enterColor,
+  isHidden,
+  getKeyLabel,
+  onKeyPress,
+}) => {
+  const hasActionKeys = Boolean(enterColor);
+  const keys = useMemo(
+    () => listKeys(width, keyHeight, hasActionKeys),
+    [width, keyHeight, hasActionKeys]
+  );
+  const [press, setPress] = useState(null);
+
+  const pressKey = useStableCallback((touch) => {
+    const key = findKey(keys, touch);
+    if (key) {
+      setPress({ touchId: touch.id, key });
+      onKeyPress(key.name);
+    }
+  });
+  const releaseKey = useStableCallback((touch) =>
+    setPress((lastPress) =>
+      lastPress?.touchId === touch.id ? null : lastPress
+    )
+  );
+  const gesture = useTouchGesture(
+    useMemo(
+      () => ({
+        onTouchDown: (touch) => {
+          "worklet";
+          scheduleOnRN(pressKey, touch);
+        },
+        onTouchUp: (touch) => {
+          "worklet";
+          scheduleOnRN(releaseKey, touch);
+        },
+      }),
+      [pressKey, releaseKey]
+    )
+  );
+
+  const actionColors = { delete: COLORS.pink, enter: enterColor };
+  const keysElement = (
+    <View
+      style={
+        isHidden ? styles.hidden : { height: getKeyboardHeight(keyHeight) }
+      }
+    >
+      {keys.map(({ name, frame }) => (
+        <KeyboardKey
+          key={name}
+          name={name}
+          frame={frame}
+          state={letterStates[name]}
+          color={actionColors[name]}
+          isPressed={name === press?.key.name}
+          getLabel={getKeyLabel}
+          onPress={onKeyPress}
+        />
+      ))}
+      {press && isLetter(press.key.name) && <KeyPreview {...press.key} />}
+    </View>
+  );
+
+  // `display: "none"` removes a native view, so the gesture's view is never the hidden one.
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID="keyboard" collapsable={false}>
+        {keysElement}
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  hidden: { display: "none" },
+  preview: { pointerEvents: "none", position: "absolute" },
+});
+
+export default Keyboard;
