@@ -4,6 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Garden, { getLawnColor } from "./Garden";
 import { getTotal } from "./maze";
 import Tile from "./Tile";
+import TileMark from "./TileMark";
 import { usePathGesture } from "./usePathGesture";
 import Walker from "./Walker";
 import Panel from "../../components/Panel";
@@ -40,6 +41,16 @@ const Board = ({ maze, path, marks, expression, size, onTouch, onDrag }) => {
               status={getTileStatus(path, cell)}
               mark={marks[cell]}
               onSelect={onTouch}
+            />
+          ))}
+          {Object.entries(marks).map(([cell, mark]) => (
+            <TileMark
+              key={`${cell}-${mark}`}
+              maze={maze}
+              cell={Number(cell)}
+              cellSize={cellSize}
+              mark={mark}
+              isOnPath={path.includes(Number(cell))}
             />
           ))}
           <Walker

@@ -1,7 +1,8 @@
 import { memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { G, Path } from "react-native-svg";
+import Svg, { G } from "react-native-svg";
 
+import MemoPath from "../../components/MemoPath";
 import { COLORS, mixColors } from "../../constants/colors";
 import { getCellCenter, getCheckerPath } from "../../engine/cellGeometry";
 import { listIndexes } from "../../engine/grid";
@@ -47,7 +48,7 @@ const Garden = ({ maze, path, cellSize }) => {
   const trail = getTrailPath(maze, path);
   const outlineWidth = Math.min(9, Math.max(3.5, cellSize * 0.06)) / cellSize;
   const renderLine = (d, stroke, strokeWidth) => (
-    <Path d={d} stroke={stroke} strokeWidth={strokeWidth} />
+    <MemoPath d={d} stroke={stroke} strokeWidth={strokeWidth} />
   );
   return (
     <Svg
@@ -57,7 +58,7 @@ const Garden = ({ maze, path, cellSize }) => {
       viewBox={`0 0 ${columnCount} ${rowCount}`}
       style={styles.garden}
     >
-      <Path
+      <MemoPath
         d={getCheckerPath(maze)}
         fill={mixColors(getLawnColor(theme), COLORS.emerald, 0.14)}
       />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { startTransition, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -14,6 +14,7 @@ import TotalBar from "./TotalBar";
 import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
+import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
 import { getCellCenter } from "../../engine/cellGeometry";
 import { getPlayfieldLayout } from "../../engine/layout";
@@ -72,7 +73,9 @@ const Playfield = (props) => {
       const cellSize = getCellSize(maze, layout.boardWidth);
       const { x, y } = getCellCenter(maze, cell, cellSize);
       const text = formatTile(maze.tiles[cell]);
-      labelsRef.current.showLabel({ x, y: y - cellSize * 0.3, text });
+      startTransition(() =>
+        labelsRef.current.showLabel({ x, y: y - cellSize * 0.3, text })
+      );
     }
   };
 
@@ -124,14 +127,16 @@ const Playfield = (props) => {
   const advice = getAdvice(G, { level: props.options.level, block, hint });
 
   const header = (
-    <View style={{ gap }}>
-      <CoachMessage
-        message={formatMessage(advice.key, advice.values)}
-        expression={advice.expression}
-        isHighlighted={Boolean(hint && !block)}
-      />
-      <TotalBar maze={maze} path={path} height={barHeight} />
-    </View>
+    <Deferred>
+      <View style={{ gap }}>
+        <CoachMessage
+          message={formatMessage(advice.key, advice.values)}
+          expression={advice.expression}
+          isHighlighted={Boolean(hint && !block)}
+        />
+        <TotalBar maze={maze} path={path} height={barHeight} />
+      </View>
+    </Deferred>
   );
   const controls = (
     <Controls

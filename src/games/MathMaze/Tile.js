@@ -1,16 +1,13 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Fish from "./Fish";
 import { formatCellDetails, formatMazeMessage, formatTile } from "./labels";
 import GestureCell from "../../components/GestureCell";
-import Icon from "../../components/Icon";
-import PopIn from "../../components/PopIn";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { getCellFrame } from "../../engine/cellGeometry";
 import { getColumn, getRow } from "../../engine/grid";
-import { useTheme } from "../../hooks/useTheme";
 
 const OPERATOR_COLORS = {
   "+": COLORS.white,
@@ -47,7 +44,6 @@ const renderContent = (maze, cell, size) => {
 
 /** `status` is "current" or "visited" on the path; `mark` is "next" or "wrong". */
 const Tile = ({ maze, cell, cellSize, status, mark, onSelect }) => {
-  const theme = useTheme();
   const isEndpoint = maze.tiles[cell] === "";
   const size = cellSize * (isEndpoint ? 0.76 : 0.68);
   const borderWidth = Math.min(5, Math.max(2, cellSize * 0.035));
@@ -62,11 +58,6 @@ const Tile = ({ maze, cell, cellSize, status, mark, onSelect }) => {
         borderBottomWidth: borderWidth * 2,
         borderRadius: size * 0.24,
       };
-  const ringStyle = {
-    borderColor: theme.isDark ? COLORS.white : COLORS.cobalt,
-    borderRadius: cellSize * (status ? 1 : 0.25),
-    borderWidth: cellSize * 0.07,
-  };
   return (
     <GestureCell
       label={formatMazeMessage("cells.label", {
@@ -75,43 +66,23 @@ const Tile = ({ maze, cell, cellSize, status, mark, onSelect }) => {
         details: formatCellDetails(maze, cell, status, mark),
       })}
       onActivate={() => onSelect(cell)}
-      style={[styles.cell, getCellFrame(maze, cell, cellSize)]}
+      style={[
+        styles.tile,
+        getCellFrame(maze, cell, cellSize, (cellSize - size) / 2),
+        { borderWidth },
+        shape,
+      ]}
     >
-      {mark === "next" && (
-        <PopIn fromScale={1.4} style={[styles.ring, ringStyle]} />
-      )}
-      <View
-        style={[styles.tile, { borderWidth, height: size, width: size }, shape]}
-      >
-        {renderContent(maze, cell, size)}
-      </View>
-      {mark === "wrong" && (
-        <PopIn style={[styles.cross, { padding: cellSize * 0.03 }]}>
-          <Icon name="close" size={cellSize * 0.26} />
-        </PopIn>
-      )}
+      {renderContent(maze, cell, size)}
     </GestureCell>
   );
 };
 
 const styles = StyleSheet.create({
-  cell: { alignItems: "center", justifyContent: "center" },
   tile: {
     alignItems: "center",
     borderColor: COLORS.outline,
     justifyContent: "center",
-    pointerEvents: "none",
-  },
-  ring: { inset: "6%", pointerEvents: "none", position: "absolute" },
-  cross: {
-    backgroundColor: COLORS.coral,
-    borderColor: COLORS.outline,
-    borderRadius: 40,
-    borderWidth: 2,
-    left: "2%",
-    pointerEvents: "none",
-    position: "absolute",
-    top: "2%",
   },
 });
 

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Fish from "./Fish";
@@ -77,4 +78,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default TotalBar;
+export default memo(TotalBar);

@@ -12,7 +12,6 @@ import Svg from "react-native-svg";
 import { formatTotal } from "./labels";
 import { getSharedLength } from "./maze";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
-import PopIn from "../../components/PopIn";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { getColumn, getRow } from "../../engine/grid";
@@ -30,6 +29,20 @@ const listWalkedCells = (previousPath, path) => {
     ...path.slice(sharedLength),
   ];
 };
+
+const Face = memo(function Face({ expression, cellSize }) {
+  const size = cellSize * 0.86;
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox={CAT_FACE_VIEW_BOX}
+      style={{ marginTop: -cellSize * 0.04 }}
+    >
+      <CatFace expression={expression} hasCrown={expression === "cheering"} />
+    </Svg>
+  );
+});
 
 /** The mascot, which hops along `path` and carries the running `total`. */
 const Walker = ({ maze, path, total, cellSize, expression }) => {
@@ -65,7 +78,6 @@ const Walker = ({ maze, path, total, cellSize, expression }) => {
     };
   });
 
-  const faceSize = cellSize * 0.86;
   return (
     <Animated.View
       aria-hidden
@@ -75,20 +87,9 @@ const Walker = ({ maze, path, total, cellSize, expression }) => {
         motionStyle,
       ]}
     >
-      <Svg
-        width={faceSize}
-        height={faceSize}
-        viewBox={CAT_FACE_VIEW_BOX}
-        style={{ marginTop: -cellSize * 0.04 }}
-      >
-        <CatFace expression={expression} hasCrown={expression === "cheering"} />
-      </Svg>
+      <Face expression={expression} cellSize={cellSize} />
       <View style={styles.badgeRow}>
-        <PopIn
-          key={total}
-          fromScale={0.6}
-          style={[styles.badge, { paddingHorizontal: cellSize * 0.1 }]}
-        >
+        <View style={[styles.badge, { paddingHorizontal: cellSize * 0.1 }]}>
           <Text
             variant="display"
             size={Math.max(14, cellSize * 0.22)}
@@ -97,7 +98,7 @@ const Walker = ({ maze, path, total, cellSize, expression }) => {
           >
             {formatTotal(total)}
           </Text>
-        </PopIn>
+        </View>
       </View>
     </Animated.View>
   );

@@ -1,12 +1,16 @@
-import { listOpenNeighbors, parseTile } from "./maze";
+import { hasWall, parseTile } from "./maze";
 import { DIRECTIONS, getOffsetCellIndex } from "../../engine/grid";
 import { formatMessage } from "../../i18n";
 
 export const formatMazeMessage = (key, values) =>
   formatMessage(`games.mathmaze.${key}`, values);
 
-export const formatOperator = (operator) =>
-  formatMazeMessage(`operators.${operator}`);
+// Texts without placeholders are read once, since every tile needs several.
+const OPERATORS = formatMazeMessage("operators");
+const OPERATOR_NAMES = formatMazeMessage("operatorNames");
+const CELL_TEXTS = formatMazeMessage("cells");
+
+export const formatOperator = (operator) => OPERATORS[operator];
 
 export const formatTile = (tile) => {
   const { operator, operand } = parseTile(tile);
@@ -24,7 +28,7 @@ const formatContent = (maze, cell) => {
   }
   const { operator, operand } = parseTile(maze.tiles[cell]);
   return formatMazeMessage("cells.tile", {
-    operator: formatMazeMessage(`operatorNames.${operator}`),
+    operator: OPERATOR_NAMES[operator],
     operand,
   });
 };
@@ -32,18 +36,16 @@ const formatContent = (maze, cell) => {
 const listHedgeDirections = (maze, cell) =>
   Object.keys(DIRECTIONS).filter((direction) => {
     const neighbor = getOffsetCellIndex(maze, cell, DIRECTIONS[direction]);
-    return neighbor !== -1 && !listOpenNeighbors(maze, cell).includes(neighbor);
+    return hasWall(maze, cell, neighbor);
   });
 
 /** Returns what a screen reader says about `cell`; `status` and `mark` are optional. */
-export const formatCellDetails = (maze, cell, status, mark) => {
-  const keys = [
-    ...listHedgeDirections(maze, cell).map((name) => `hedges.${name}`),
-    status,
-    mark && `marks.${mark}`,
-  ];
-  return [
+export const formatCellDetails = (maze, cell, status, mark) =>
+  [
     formatContent(maze, cell),
-    ...keys.filter(Boolean).map((key) => formatMazeMessage(`cells.${key}`)),
-  ].join(formatMazeMessage("cells.separator"));
-};
+    ...listHedgeDirections(maze, cell).map((name) => CELL_TEXTS.hedges[name]),
+    CELL_TEXTS[status],
+    CELL_TEXTS.marks[mark],
+  ]
+    .filter(Boolean)
+    .join(CELL_TEXTS.separator);

@@ -33,7 +33,7 @@ export const getTotal = (maze, path) =>
     maze.startTotal
   );
 
-const hasWall = (maze, cell, neighbor) =>
+export const hasWall = (maze, cell, neighbor) =>
   maze.walls.some((wall) => wall.includes(cell) && wall.includes(neighbor));
 
 /** Lists the cells that share an edge without a wall with `cell`. */

@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from "react";
+import { memo, useEffect, useMemo } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import Animated, {
   Easing,
@@ -10,14 +10,27 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { CardBack, CardFront, OwnerBadge } from "./CardFaces";
+import CardBacks, { RADIUS_RATIO } from "./CardBacks";
+import { CardFront, OwnerBadge } from "./CardFaces";
+import Deferred from "../../components/Deferred";
 import { formatMessage } from "../../i18n";
 
 const FLIP_TIMING = { duration: 260, easing: Easing.out(Easing.quad) };
 const MATCH_SCALE = 1.14;
 const MATCH_SPRING = { damping: 9, stiffness: 260, mass: 0.6 };
 
-const FlippingCard = ({ pictureId, isFaceUp, isMatched, width, children }) => {
+const FlippingCard = ({
+  pictureId,
+  isFaceUp,
+  isMatched,
+  width,
+  height,
+  children,
+}) => {
+  const boxes = useMemo(
+    () => [{ left: 0, top: 0, width, height, padding: 0 }],
+    [width, height]
+  );
   const flipProgress = useSharedValue(0);
   const scale = useSharedValue(1);
   useEffect(() => {
@@ -48,10 +61,12 @@ const FlippingCard = ({ pictureId, isFaceUp, isMatched, width, children }) => {
 
   return (
     <Animated.View style={[styles.content, flipStyle]}>
-      <CardBack width={width} />
+      <CardBacks boxes={boxes} width={width} height={height} />
       <Animated.View style={[StyleSheet.absoluteFill, frontStyle]}>
-        <CardFront pictureId={pictureId} width={width} />
-        {children}
+        <Deferred defersMount>
+          <CardFront pictureId={pictureId} width={width} />
+          {children}
+        </Deferred>
       </Animated.View>
     </Animated.View>
   );
@@ -64,7 +79,7 @@ const getLabelKey = (isFaceUp, isMatched, isSolo) => {
   return isFaceUp ? "faceUp" : "faceDown";
 };
 
-/** `slot` is the card's row, column and box, with `padding` around the card itself. */
+/** `slot` comes from slots.js. Until `hasFlipped`, the board draws the card's back. */
 const Card = ({
   cardIndex,
   slot,
@@ -72,22 +87,19 @@ const Card = ({
   ownerIndex,
   isSelected,
   isSolo,
+  hasFlipped,
   onFlip,
 }) => {
   const isMatched = ownerIndex !== null;
   const isFaceUp = isMatched || isSelected;
-  // A card mounts its picture and its animation only when it first turns over.
-  const [hasFlipped, setHasFlipped] = useState(isFaceUp);
-  if (isFaceUp && !hasFlipped) {
-    setHasFlipped(true);
-  }
   const { row, column, box } = slot;
   const width = box.width - 2 * box.padding;
   const label = formatMessage(
     `games.memorymatch.cards.${getLabelKey(isFaceUp, isMatched, isSolo)}`,
     {
       position: formatMessage("common.cellPosition", { row, column }),
-      name: formatMessage(`games.memorymatch.pictures.${pictureId}`),
+      name:
+        isFaceUp && formatMessage(`games.memorymatch.pictures.${pictureId}`),
       number: ownerIndex + 1,
     }
   );
@@ -97,14 +109,19 @@ const Card = ({
       aria-label={label}
       disabled={isMatched}
       onPress={() => onFlip(cardIndex)}
-      style={({ pressed }) => [styles.card, box, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.card,
+        box,
+        pressed && [styles.pressed, { borderRadius: box.width * RADIUS_RATIO }],
+      ]}
     >
-      {hasFlipped ? (
+      {hasFlipped && (
         <FlippingCard
           pictureId={pictureId}
           isFaceUp={isFaceUp}
           isMatched={isMatched}
           width={width}
+          height={box.height - 2 * box.padding}
         >
           {isMatched && (
             <OwnerBadge
@@ -114,8 +131,6 @@ const Card = ({
             />
           )}
         </FlippingCard>
-      ) : (
-        <CardBack width={width} />
       )}
     </Pressable>
   );
@@ -123,7 +138,7 @@ const Card = ({
 
 const styles = StyleSheet.create({
   card: { position: "absolute" },
-  pressed: { transform: [{ scale: 0.95 }] },
+  pressed: { backgroundColor: "#FFFFFF66" },
   content: { flex: 1 },
   badge: { position: "absolute", right: -3, top: -3 },
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { OwnerBadge } from "./CardFaces";
@@ -45,7 +46,11 @@ const getStatusMessage = (G, ctx, isSolo) => {
 };
 
 /** A star for each pair found and a dot for each pair left. */
-const PairProgress = ({ foundCount, pairCount, width }) => {
+const PairProgress = memo(function PairProgress({
+  foundCount,
+  pairCount,
+  width,
+}) {
   const theme = useTheme();
   const size = Math.min(MAX_STAR_SIZE, Math.floor(width / pairCount));
   const dotStyle = {
@@ -74,7 +79,7 @@ const PairProgress = ({ foundCount, pairCount, width }) => {
       })}
     </View>
   );
-};
+});
 
 const Header = ({ G, ctx, isSolo, width }) => (
   <View>

@@ -1,12 +1,11 @@
-import { useMemo, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { startTransition, useMemo, useRef } from "react";
 
-import Card from "./Card";
+import Board from "./Board";
 import { canFlip, createGame, isMismatchShown, LEVEL_ROWS } from "./game";
 import Header, { getHeaderHeight } from "./Header";
 import { getBoardAspectRatio, listSlots } from "./slots";
+import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
-import PopIn from "../../components/PopIn";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
@@ -69,7 +68,7 @@ const Playfield = (props) => {
     playFeedback("flip");
     if (next.G.cards[cardIndex].ownerIndex !== null) {
       playFeedback(next.G.matchStreak > 1 ? "bonus" : "correct");
-      showMatch(cardIndex, next.G.matchStreak);
+      startTransition(() => showMatch(cardIndex, next.G.matchStreak));
     }
   });
 
@@ -77,23 +76,23 @@ const Playfield = (props) => {
     <PlayfieldLayout
       layout={layout}
       header={
-        <Header G={G} ctx={ctx} isSolo={isSolo} width={layout.controlsWidth} />
+        <Deferred>
+          <Header
+            G={G}
+            ctx={ctx}
+            isSolo={isSolo}
+            width={layout.controlsWidth}
+          />
+        </Deferred>
       }
     >
-      <PopIn fromScale={0.85} style={StyleSheet.absoluteFill}>
-        {G.cards.map(({ pictureId, ownerIndex }, cardIndex) => (
-          <Card
-            key={cardIndex}
-            cardIndex={cardIndex}
-            slot={slots[cardIndex]}
-            pictureId={pictureId}
-            ownerIndex={ownerIndex}
-            isSelected={G.faceUpIndexes.includes(cardIndex)}
-            isSolo={isSolo}
-            onFlip={flipCard}
-          />
-        ))}
-      </PopIn>
+      <Board
+        G={G}
+        slots={slots}
+        layout={layout}
+        isSolo={isSolo}
+        onFlip={flipCard}
+      />
       <FloatingLabels ref={labelsRef} />
     </PlayfieldLayout>
   );

@@ -18,7 +18,7 @@ export const LEVEL_ROWS = [
   [4, 4, 4, 4, 4, 4],
   [4, 5, 5, 5, 5, 4],
   [5, 5, 5, 5, 5, 5],
-  [6, 6, 6, 6, 6, 6],
+  [4, 5, 6, 6, 6, 5, 4],
 ];
 
 // The last card flips and bounces before the finished board is at rest.

@@ -11,7 +11,8 @@ export const getBoardAspectRatio = (rowLengths) =>
 
 /**
  * Centres rows of `rowLengths` cards in a board of `boardWidth` by `boardHeight`.
- * Returns each card's one-based `row` and `column`, and the style of its `box`.
+ * Returns each card's one-based `row` and `column`, and its `box`: the touch
+ * target, which has `padding` around the card.
  */
 export const listSlots = (rowLengths, boardWidth, boardHeight) => {
   const maxWidth = boardWidth / Math.max(...rowLengths);

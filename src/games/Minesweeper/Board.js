@@ -2,126 +2,120 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import Svg, { Path } from "react-native-svg";
 
 import { COVER_RADIUS, getPalette } from "./appearance";
-import Cell from "./Cell";
+import CellButtons from "./CellButtons";
+import CellPiece, { PIECE_NAMES } from "./CellPiece";
 import HintMark from "./HintMark";
-import { getCellKind, listCells, OPEN } from "./minefield";
-import Ripple from "./Ripple";
+import Lawn from "./Lawn";
+import { getCellKind } from "./minefield";
+import Ripple, { getRippleDelay } from "./Ripple";
 import { useCellGesture } from "./useCellGesture";
+import Deferred from "../../components/Deferred";
 import Panel from "../../components/Panel";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
-import {
-  getCellCenter,
-  getCellFrame,
-  getCheckerPath,
-} from "../../engine/cellGeometry";
+import { getCellFrame } from "../../engine/cellGeometry";
 import { useTheme } from "../../hooks/useTheme";
 
-const PADDING = 3;
+const PADDING = 4;
 const FRAME_WIDTH = 2 * (PADDING + OUTLINE_WIDTH);
-const RIPPLE_MS_PER_CELL = 45;
 const REVEALED_KINDS = ["mine", "sleepingMine", "wrongFlag"];
 
-const getRippleDelay = (grid, originCell, cell) => {
-  const origin = getCellCenter(grid, originCell);
-  const { x, y } = getCellCenter(grid, cell);
-  return Math.hypot(x - origin.x, y - origin.y) * RIPPLE_MS_PER_CELL;
-};
-
-/** `lastDig` is `{ moveCount, cell, openedCells }`, or null before a dig is seen. */
-const Board = ({ board, result, marks, lastDig, layout, onTap, onHold }) => {
-  const { groundColors } = getPalette(useTheme());
+/** The mines of a finished game appear in a ripple from `lastDigCell`. */
+const Board = ({
+  board,
+  result,
+  marks,
+  tool,
+  lastDigCell,
+  layout,
+  rippleRef,
+  onTap,
+  onHold,
+}) => {
+  const [groundColor] = getPalette(useTheme()).groundColors;
   const { columnCount, rowCount } = board;
-  const grid = useMemo(
-    () => ({ columnCount, rowCount }),
-    [columnCount, rowCount]
-  );
   const cellSize = Math.min(
     (layout.boardWidth - FRAME_WIDTH) / columnCount,
     (layout.boardHeight - FRAME_WIDTH) / rowCount
   );
-  const size = { width: columnCount * cellSize, height: rowCount * cellSize };
+  const geometry = { columnCount, cellSize };
+  const kinds = useMemo(
+    () => board.statuses.map((_, cell) => getCellKind(board, cell, result)),
+    [board, result]
+  );
   const { gesture, pressedCell } = useCellGesture(
-    grid,
+    board,
     cellSize,
     onTap,
     onHold
   );
 
   const pressStyle = useAnimatedStyle(() => {
-    const { left, top } = getCellFrame(grid, pressedCell.get(), cellSize);
+    const cell = pressedCell.get();
+    const { left, top } = getCellFrame({ columnCount }, cell, cellSize);
     return {
-      opacity: pressedCell.get() === -1 ? 0 : 0.25,
+      opacity: cell === -1 ? 0 : 0.25,
       transform: [{ translateX: left }, { translateY: top }],
     };
   });
 
-  const covers = useMemo(
-    () =>
-      lastDig?.openedCells.map((cell) => ({
-        ...getCellCenter(grid, cell),
-        delayMs: getRippleDelay(grid, lastDig.cell, cell),
-      })),
-    [grid, lastDig]
-  );
-
-  const renderCell = (cell) => {
-    const kind = getCellKind(board, cell, result);
-    const isRevealed = lastDig && REVEALED_KINDS.includes(kind);
-    return (
-      <Cell
-        key={cell}
-        cell={cell}
-        columnCount={columnCount}
-        cellSize={cellSize}
+  const renderPiece = (kind, cell) =>
+    PIECE_NAMES[kind] && (
+      <CellPiece
+        key={`${cell}-${kind}`}
         kind={kind}
-        value={board.statuses[cell] === OPEN ? board.values[cell] : 0}
-        mark={marks[cell]}
-        pieceDelayMs={isRevealed ? getRippleDelay(grid, lastDig.cell, cell) : 0}
-        onTap={onTap}
-        onHold={onHold}
+        cell={cell}
+        delayMs={
+          REVEALED_KINDS.includes(kind)
+            ? getRippleDelay(board, lastDigCell, cell)
+            : 0
+        }
+        {...geometry}
       />
     );
-  };
+
+  const renderMark = ([cell, mark]) => (
+    <HintMark
+      key={`${cell}-${mark}`}
+      mark={mark}
+      cell={Number(cell)}
+      {...geometry}
+    />
+  );
 
   return (
-    <Panel color={groundColors[0]} style={styles.panel}>
+    <Panel
+      color={tool === "flag" ? COLORS.coral : groundColor}
+      style={styles.panel}
+    >
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={size}>
-          <Svg aria-hidden {...size} viewBox={`0 0 ${columnCount} ${rowCount}`}>
-            <Path d={getCheckerPath(grid)} fill={groundColors[1]} />
-          </Svg>
-          {listCells(grid).map(renderCell)}
-          <View aria-hidden style={styles.overlay}>
-            {covers && (
-              <Ripple
-                key={`ripple-${lastDig.moveCount}`}
-                covers={covers}
-                {...grid}
-                cellSize={cellSize}
-              />
-            )}
-            {Object.entries(marks).map(([cell, mark]) => (
-              <HintMark
-                key={`${cell}-${mark}`}
-                mark={mark}
-                cell={Number(cell)}
-                columnCount={columnCount}
-                cellSize={cellSize}
-              />
-            ))}
+        <View collapsable={false} style={{ backgroundColor: groundColor }}>
+          <View aria-hidden style={styles.drawing}>
+            <Lawn board={board} kinds={kinds} cellSize={cellSize} />
+            <Ripple ref={rippleRef} rowCount={rowCount} {...geometry} />
+            {kinds.map(renderPiece)}
+            {Object.entries(marks).map(renderMark)}
             <Animated.View
               style={[
                 styles.press,
-                getCellFrame(grid, 0, cellSize),
+                getCellFrame(board, 0, cellSize),
                 { borderRadius: cellSize * COVER_RADIUS },
                 pressStyle,
               ]}
             />
           </View>
+          <Deferred defersMount>
+            <CellButtons
+              board={board}
+              kinds={kinds}
+              marks={marks}
+              cellSize={cellSize}
+              onTap={onTap}
+              onHold={onHold}
+            />
+          </Deferred>
         </View>
       </GestureDetector>
     </Panel>
@@ -130,7 +124,7 @@ const Board = ({ board, result, marks, lastDig, layout, onTap, onHold }) => {
 
 const styles = StyleSheet.create({
   panel: { borderRadius: 14, padding: PADDING },
-  overlay: { inset: 0, pointerEvents: "none", position: "absolute" },
+  drawing: { pointerEvents: "none" },
   press: { backgroundColor: COLORS.outline },
 });
 

@@ -8,17 +8,35 @@ import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
 
-const TOOL_PIECE_NAMES = { dig: "shovel", flag: "flag" };
+const TOOLS = {
+  dig: { pieceName: "shovel", color: COLORS.teal },
+  flag: { pieceName: "flag", color: COLORS.coral },
+};
 
-const Controls = ({
-  height,
-  remainingMineCount,
-  tool,
-  isHintDisabled,
-  onSelectTool,
-  onHint,
-}) => {
-  const renderTool = ([name, pieceName]) => {
+const MineCounter = memo(function MineCounter({ count, height }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatMessage("games.minesweeper.minesLeft", { count })}
+      style={styles.counter}
+    >
+      <Piece name="mine" size={height * 0.54} />
+      <Text
+        variant="display"
+        size={height * 0.4}
+        color={COLORS.textPrimary}
+        isCentered
+        style={{ minWidth: height * 0.5 }}
+      >
+        {count}
+      </Text>
+    </View>
+  );
+});
+
+const ToolPicker = memo(function ToolPicker({ tool, height, onSelect }) {
+  const renderTool = ([name, { pieceName, color }]) => {
     const isSelected = name === tool;
     const label = formatMessage(`games.minesweeper.tools.${name}`);
     return (
@@ -27,64 +45,45 @@ const Controls = ({
         role="radio"
         aria-checked={isSelected}
         label={label}
-        color={isSelected ? COLORS.cobalt : COLORS.white}
-        onPress={() => onSelectTool(name)}
-        style={styles.tool}
+        color={isSelected ? color : COLORS.white}
+        onPress={() => onSelect(name)}
+        style={[styles.tool, !isSelected && styles.unselectedTool]}
       >
-        <View style={[styles.toolFace, isSelected && styles.selectedFace]}>
-          <Piece name={pieceName} size={height * 0.5} />
-          <Text
-            variant="display"
-            size={height * 0.32}
-            color={COLORS.textPrimary}
-          >
-            {label}
-          </Text>
-        </View>
+        <Piece name={pieceName} size={height * 0.48} />
+        <Text variant="display" size={height * 0.31} color={COLORS.textPrimary}>
+          {label}
+        </Text>
       </Key>
     );
   };
-
   return (
-    <View style={[styles.row, { height }]}>
-      <View
-        accessible
-        role="img"
-        aria-label={formatMessage("games.minesweeper.minesLeft", {
-          count: remainingMineCount,
-        })}
-        style={styles.counter}
-      >
-        <Piece name="mine" size={height * 0.58} />
-        <Text
-          variant="display"
-          size={height * 0.42}
-          color={COLORS.textPrimary}
-          isCentered
-          style={{ minWidth: height * 0.52 }}
-        >
-          {remainingMineCount}
-        </Text>
-      </View>
-      <View
-        role="radiogroup"
-        aria-label={formatMessage("games.minesweeper.toolPicker")}
-        style={styles.tools}
-      >
-        {Object.entries(TOOL_PIECE_NAMES).map(renderTool)}
-      </View>
-      <HintButton
-        isIconOnly
-        isDisabled={isHintDisabled}
-        onPress={onHint}
-        style={{ width: height }}
-      />
+    <View
+      role="radiogroup"
+      aria-label={formatMessage("games.minesweeper.toolPicker")}
+      style={styles.tools}
+    >
+      {Object.entries(TOOLS).map(renderTool)}
     </View>
   );
-};
+});
+
+const Controls = ({
+  height,
+  remainingMineCount,
+  tool,
+  isHintDisabled,
+  onSelectTool,
+  onHint,
+}) => (
+  <View style={[styles.row, { height }]}>
+    <MineCounter count={remainingMineCount} height={height} />
+    <ToolPicker tool={tool} height={height} onSelect={onSelectTool} />
+    <HintButton isDisabled={isHintDisabled} onPress={onHint} />
+  </View>
+);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 8 },
+  row: { flexDirection: "row", gap: 7 },
   counter: {
     alignItems: "center",
     backgroundColor: COLORS.surface,
@@ -92,19 +91,11 @@ const styles = StyleSheet.create({
     borderRadius: 40,
     borderWidth: 2.5,
     flexDirection: "row",
-    paddingHorizontal: 4,
+    paddingHorizontal: 3,
   },
-  tools: { flex: 1, flexDirection: "row", gap: 4 },
-  tool: { alignItems: "stretch", flex: 1, padding: 3 },
-  toolFace: {
-    alignItems: "center",
-    borderRadius: 6,
-    flex: 1,
-    flexDirection: "row",
-    gap: 2,
-    justifyContent: "center",
-  },
-  selectedFace: { backgroundColor: COLORS.blue },
+  tools: { flex: 1, flexDirection: "row", gap: 3 },
+  tool: { borderBottomWidth: 6, borderWidth: 4, flex: 1, flexDirection: "row" },
+  unselectedTool: { borderBottomWidth: 3, borderWidth: 1.5, marginVertical: 2 },
 });
 
 export default memo(Controls);

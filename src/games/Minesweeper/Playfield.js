@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -24,6 +24,7 @@ import { findHint } from "./solver";
 import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
+import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
@@ -66,7 +67,8 @@ const Playfield = (props) => {
   const [tool, setTool] = useState("dig");
   const [hint, setHint] = useState(null);
   const [refusal, setRefusal] = useState(null);
-  const [lastDig, setLastDig] = useState(null);
+  const [lastDigCell, setLastDigCell] = useState(0);
+  const rippleRef = useRef(null);
 
   const layout = getPlayfieldLayout(props.size, {
     aspectRatio: G.columnCount / G.rowCount,
@@ -79,6 +81,8 @@ const Playfield = (props) => {
   );
   const { level } = props.options;
   const result = ctx.gameover?.result;
+  // The last dig is drawn before all the mines are mounted.
+  const revealedResult = useDeferredValue(result);
   const lessonHint = result ? null : findLessonHint(G, level);
   const shownHint = result ? null : (hint ?? lessonHint);
 
@@ -99,7 +103,8 @@ const Playfield = (props) => {
         next.G.values[openedCell] !== MINE
     );
     const nextResult = next.ctx.gameover?.result;
-    setLastDig({ moveCount: next.G.moveCount, cell, openedCells });
+    setLastDigCell(cell);
+    rippleRef.current.startRipple(cell, openedCells);
     playFeedback(getDigFeedback(openedCells.length, nextResult));
     if (nextResult === "lose") {
       startShake();
@@ -162,11 +167,13 @@ const Playfield = (props) => {
     <PlayfieldLayout
       layout={layout}
       header={
-        <CoachMessage
-          message={formatAdvice(advice)}
-          expression={advice.expression}
-          isHighlighted={Boolean(shownHint && !refusal)}
-        />
+        <Deferred>
+          <CoachMessage
+            message={formatAdvice(advice)}
+            expression={advice.expression}
+            isHighlighted={Boolean(shownHint && !refusal)}
+          />
+        </Deferred>
       }
       controls={
         <Controls
@@ -186,9 +193,11 @@ const Playfield = (props) => {
       <Animated.View style={[styles.board, shakeStyle]}>
         <Board
           board={G}
-          result={result}
+          result={revealedResult}
           marks={shownHint ? getHintMarks(shownHint) : {}}
-          lastDig={lastDig}
+          tool={tool}
+          lastDigCell={lastDigCell}
+          rippleRef={rippleRef}
           layout={layout}
           onTap={handleTap}
           onHold={handleHold}

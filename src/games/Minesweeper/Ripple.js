@@ -1,4 +1,4 @@
-import { memo, useEffect } from "react";
+import { memo, useImperativeHandle } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   Easing,
@@ -8,21 +8,28 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
-import {
-  COVER_INSET,
-  COVER_RADIUS,
-  getCoverBorderWidth,
-  getPalette,
-} from "./appearance";
+import { COVER_RADIUS, getCoverBorderWidth, getPalette } from "./appearance";
 import { COLORS } from "../../constants/colors";
+import { getCellCenter } from "../../engine/cellGeometry";
 import { useTheme } from "../../hooks/useTheme";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const SHRINK_DURATION_MS = 190;
+const DELAY_MS_PER_CELL = 45;
+const SHRINK_DURATION_MS = 240;
 const MIN_VISIBLE_SCALE = 0.12;
+// In cell widths.
+const COVER_SIZE = 0.93;
+const HOP_HEIGHT = 0.45;
 
-const getCoverPath = ({ x, y }, size) => {
+/** Returns the time that a ripple takes from `originCell` to `cell`. */
+export const getRippleDelay = (grid, originCell, cell) => {
+  const origin = getCellCenter(grid, originCell);
+  const { x, y } = getCellCenter(grid, cell);
+  return Math.hypot(x - origin.x, y - origin.y) * DELAY_MS_PER_CELL;
+};
+
+const getCoverPath = (x, y, size) => {
   "worklet";
   const radius = size * COVER_RADIUS;
   const side = size - 2 * radius;
@@ -34,26 +41,39 @@ const getCoverPath = ({ x, y }, size) => {
 };
 
 /**
- * Shrinks the `covers` of newly opened cells, each `{ x, y, delayMs }` in cell
- * widths. They share one path, so any opening costs one animated node.
+ * `ref.current.startRipple(originCell, openedCells)` tosses up the covers of
+ * `openedCells`. They share one path, so any opening costs one animated node.
  */
-const Ripple = ({ covers, columnCount, rowCount, cellSize }) => {
+const Ripple = ({ ref, columnCount, rowCount, cellSize }) => {
   const { coverColors } = getPalette(useTheme());
+  const covers = useSharedValue([]);
   const elapsedMs = useSharedValue(0);
-  const duration =
-    Math.max(0, ...covers.map(({ delayMs }) => delayMs)) + SHRINK_DURATION_MS;
 
-  useEffect(() => {
-    elapsedMs.set(withTiming(duration, { duration, easing: Easing.linear }));
-  }, [duration, elapsedMs]);
+  useImperativeHandle(ref, () => ({
+    startRipple: (originCell, openedCells) => {
+      const grid = { columnCount };
+      const nextCovers = openedCells.map((cell) => ({
+        ...getCellCenter(grid, cell),
+        delayMs: getRippleDelay(grid, originCell, cell),
+      }));
+      const duration =
+        Math.max(0, ...nextCovers.map(({ delayMs }) => delayMs)) +
+        SHRINK_DURATION_MS;
+      elapsedMs.set(0);
+      covers.set(nextCovers);
+      elapsedMs.set(withTiming(duration, { duration, easing: Easing.linear }));
+    },
+  }));
 
   const pathProps = useAnimatedProps(() => {
+    const timeMs = elapsedMs.get();
     let d = "M0 0";
-    for (const cover of covers) {
-      const progress = (elapsedMs.get() - cover.delayMs) / SHRINK_DURATION_MS;
-      const scale = 1 - Math.max(0, progress);
+    for (const { x, y, delayMs } of covers.get()) {
+      const progress = Math.max(0, (timeMs - delayMs) / SHRINK_DURATION_MS);
+      const scale = 1 - progress ** 2;
       if (scale > MIN_VISIBLE_SCALE) {
-        d += getCoverPath(cover, scale * (1 - 3 * COVER_INSET));
+        const hop = Math.sin(progress * Math.PI) * HOP_HEIGHT;
+        d += getCoverPath(x, y - hop, scale * COVER_SIZE);
       }
     }
     return { d };

@@ -100,5 +100,11 @@ export const getCellKind = (board, cell, result) => {
   if (value <= 0) {
     return value === MINE ? "explodedMine" : "empty";
   }
-  return getFlagSurplus(board, cell) > 0 ? "overflagged" : "number";
+  const surplus = getFlagSurplus(board, cell);
+  if (surplus !== 0) {
+    return surplus > 0 ? "overflagged" : "number";
+  }
+  return listNeighborsWithStatus(board, cell, COVERED).length > 0
+    ? "satisfied"
+    : "finished";
 };

@@ -46,6 +46,12 @@ test("a 2 with no flags around it opens nothing", () => {
   expect(listDigTargets(parseBoard(["*.*", ".o."]), 4)).toEqual([]);
 });
 
+test("a number is satisfied by its flags, and finished once its neighbours are open", () => {
+  expect(
+    [["*o."], ["Fo."], ["Foo"]].map((rows) => getCellKind(parseBoard(rows), 1))
+  ).toEqual(["number", "satisfied", "finished"]);
+});
+
 test("a number with too many flags opens nothing", () => {
   expect(listDigTargets(parseBoard(["Ff.", ".o."]), 4)).toEqual([]);
 });
