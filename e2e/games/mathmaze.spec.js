@@ -50,7 +50,10 @@ test("Math Maze plays by touch from Game Detail to Result", async ({ app }) => {
   const solution = findSolution((await app.readSavedG("mathmaze")).maze);
   expect(labels[solution[1]]).toContain("marked");
 
-  await dragFinger(app, solution);
+  for (const cell of solution.slice(1)) {
+    const [name] = labels[cell].split(":");
+    await app.page.getByRole("button", { name }).tap();
+  }
   await expect(getCoach(app)).toContainText("The fish is yours");
   await app.advanceTime(ANIMATION_MS);
   await app.captureScreen("mathmaze-end");

@@ -2,7 +2,6 @@ import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { createGame } from "../../src/games/MemoryMatch/game";
 import { PICTURE_IDS } from "../../src/games/MemoryMatch/pictures";
-import { listCenters } from "../support/centers";
 import { expect, test } from "../support/fixtures";
 
 // Long enough for the flip and the floating label, but not for a mismatch to hide.
@@ -14,9 +13,9 @@ const getFaceDownCards = (app) =>
   });
 
 const flipCards = async (app, cardIndexes) => {
-  const points = await listCenters(app.playfield.getByRole("button"));
+  const cards = app.playfield.getByRole("button", { name: /^Row \d, column/ });
   for (const cardIndex of cardIndexes) {
-    await app.touch.tapPoint(points[cardIndex]);
+    await cards.nth(cardIndex).tap();
   }
   await app.advanceTime(FLIP_MS);
 };

@@ -7,7 +7,6 @@ import {
   getBoardCell,
   getCellPoint,
   readCellLabels,
-  tapBoardCell,
 } from "../support/boardCells";
 import { expect, test } from "../support/fixtures";
 import { continueLevel } from "../support/savedLevel";
@@ -27,7 +26,7 @@ const holdCell = async (app, cell) => {
 };
 
 const tapCell = async (app, cell) => {
-  await tapBoardCell(app, cell);
+  await getBoardCell(app, cell).tap();
   await app.waitForRender();
 };
 
@@ -50,7 +49,7 @@ test("Minesweeper plays by touch from Game Detail to Result", async ({
   await app.startGame("minesweeper", { hasFakeClock: true });
   await app.advanceTime(500);
   await app.captureScreen("minesweeper-start");
-  await tapCell(app, 12);
+  await app.tapButton("Row 3, column 3: covered");
   await expect(getCoach(app)).toContainText("Hold to flag!");
   await app.advanceTime(ANIMATION_MS);
   await app.captureScreen("minesweeper-lesson");
@@ -59,11 +58,12 @@ test("Minesweeper plays by touch from Game Detail to Result", async ({
   await markedMine.tap();
   await expect(getCoach(app)).toContainText("Careful, that is a mine!");
 
-  const { values } = await app.readSavedG("minesweeper");
+  const { columnCount, values } = await app.readSavedG("minesweeper");
+  const labels = await readCellLabels(app);
   for (const [cell, value] of values.entries()) {
-    const labels = await readCellLabels(app);
     if (value !== MINE && labels[cell].includes("covered")) {
-      await tapCell(app, cell);
+      const name = `Row ${Math.floor(cell / columnCount) + 1}, column ${(cell % columnCount) + 1}:`;
+      await app.page.getByRole("button", { name }).tap();
     }
   }
   await expect(getCoach(app)).toContainText("All clear!");
@@ -105,8 +105,15 @@ test("a long press and the Flag tool satisfy a number, which then digs", async (
   await app.page.getByRole("radio", { name: "Flag" }).tap();
   await tapCell(app, 2);
   await expect(app.page.getByLabel("0 mines left")).toBeVisible();
+  await expect(getBoardCell(app, NUMBER_TWO_CELL)).toHaveAccessibleName(
+    "Row 2, column 2: 2, ready to dig around"
+  );
+  await app.advanceTime(ANIMATION_MS);
+  await app.captureScreen("minesweeper-flag");
   await tapCell(app, NUMBER_TWO_CELL);
-  await expect(getBoardCell(app, 1)).toHaveAccessibleName("Row 1, column 2: 2");
+  await expect(getBoardCell(app, 1)).toHaveAccessibleName(
+    "Row 1, column 2: 2, done"
+  );
 });
 
 test("a hint costs 30 s and finds a wrong flag; a loss shows the mines", async ({

@@ -1,3 +1,4 @@
+import { getBoardCell } from "./boardCells";
 import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 
@@ -20,6 +21,6 @@ export const continueLevel = async (
     },
   });
   await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  await getBoardCell(app, 0).waitFor();
   await app.waitForRender();
 };

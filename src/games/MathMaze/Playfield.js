@@ -112,7 +112,12 @@ const Playfield = (props) => {
   );
   const clearPath = useStableCallback(() => handleTouch(maze.startCell));
 
+  const isHintDisabled = Boolean(hint || ctx.gameover);
+  // The controls render late, so Hint can be tapped again before it is disabled.
   const showHint = useStableCallback(() => {
+    if (isHintDisabled) {
+      return;
+    }
     setBlock(null);
     setHint(findHint(maze, path));
     addHintPenalty();
@@ -127,7 +132,7 @@ const Playfield = (props) => {
   const advice = getAdvice(G, { level: props.options.level, block, hint });
 
   const header = (
-    <Deferred>
+    <Deferred defersMount>
       <View style={{ gap }}>
         <CoachMessage
           message={formatMessage(advice.key, advice.values)}
@@ -139,14 +144,16 @@ const Playfield = (props) => {
     </Deferred>
   );
   const controls = (
-    <Controls
-      buttonSize={buttonSize}
-      canGoBack={path.length > 1 && !ctx.gameover}
-      isHintDisabled={Boolean(hint || ctx.gameover)}
-      onUndo={undoStep}
-      onClear={clearPath}
-      onHint={showHint}
-    />
+    <Deferred defersMount>
+      <Controls
+        buttonSize={buttonSize}
+        canGoBack={path.length > 1 && !ctx.gameover}
+        isHintDisabled={isHintDisabled}
+        onUndo={undoStep}
+        onClear={clearPath}
+        onHint={showHint}
+      />
+    </Deferred>
   );
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import Card from "./Card";
 import CardBacks from "./CardBacks";
+import Deferred from "../../components/Deferred";
 import PopIn from "../../components/PopIn";
 
 const Board = ({ G, slots, layout, isSolo, onFlip }) => {
@@ -25,11 +26,13 @@ const Board = ({ G, slots, layout, isSolo, onFlip }) => {
   );
   return (
     <PopIn fromScale={0.85} style={StyleSheet.absoluteFill}>
-      <CardBacks
-        boxes={unflippedBoxes}
-        width={layout.boardWidth}
-        height={layout.boardHeight}
-      />
+      <Deferred>
+        <CardBacks
+          boxes={unflippedBoxes}
+          width={layout.boardWidth}
+          height={layout.boardHeight}
+        />
+      </Deferred>
       {G.cards.map(({ pictureId, ownerIndex }, cardIndex) => (
         <Card
           key={cardIndex}

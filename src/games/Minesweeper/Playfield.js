@@ -85,6 +85,7 @@ const Playfield = (props) => {
   const revealedResult = useDeferredValue(result);
   const lessonHint = result ? null : findLessonHint(G, level);
   const shownHint = result ? null : (hint ?? lessonHint);
+  const isHintDisabled = Boolean(!G.values || shownHint || result);
 
   const digCell = (board, cell) => {
     const isMarkedMine = shownHint?.mineCells.includes(cell);
@@ -141,7 +142,11 @@ const Playfield = (props) => {
     setTool(toolName);
   });
 
+  // The controls render late, so Hint can be tapped again before it is disabled.
   const showHint = useStableCallback(() => {
+    if (isHintDisabled) {
+      return;
+    }
     setRefusal(null);
     setHint(findHint(G));
     addHintPenalty();
@@ -167,7 +172,7 @@ const Playfield = (props) => {
     <PlayfieldLayout
       layout={layout}
       header={
-        <Deferred>
+        <Deferred defersMount>
           <CoachMessage
             message={formatAdvice(advice)}
             expression={advice.expression}
@@ -176,18 +181,20 @@ const Playfield = (props) => {
         </Deferred>
       }
       controls={
-        <Controls
-          height={layout.controlsHeight}
-          remainingMineCount={
-            result === "win"
-              ? 0
-              : G.mineCount - countCellsWithStatus(G, FLAGGED)
-          }
-          tool={tool}
-          isHintDisabled={Boolean(!G.values || shownHint || result)}
-          onSelectTool={selectTool}
-          onHint={showHint}
-        />
+        <Deferred defersMount>
+          <Controls
+            height={layout.controlsHeight}
+            remainingMineCount={
+              result === "win"
+                ? 0
+                : G.mineCount - countCellsWithStatus(G, FLAGGED)
+            }
+            tool={tool}
+            isHintDisabled={isHintDisabled}
+            onSelectTool={selectTool}
+            onHint={showHint}
+          />
+        </Deferred>
       }
     >
       <Animated.View style={[styles.board, shakeStyle]}>

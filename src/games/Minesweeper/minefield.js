@@ -29,8 +29,10 @@ export const getNeighborTable = (grid) => {
 export const createValues = (grid, mineCells) => {
   const neighborTable = getNeighborTable(grid);
   const values = neighborTable.map(() => 0);
-  for (const neighbor of mineCells.flatMap((cell) => neighborTable[cell])) {
-    values[neighbor] += 1;
+  for (const cell of mineCells) {
+    for (const neighbor of neighborTable[cell]) {
+      values[neighbor] += 1;
+    }
   }
   for (const cell of mineCells) {
     values[cell] = MINE;
