@@ -3,6 +3,9 @@ import { openUdpSocket } from "./udpSocket";
 
 // Bounds a round to 16 send timeouts, since batches run in parallel.
 const BATCH_SIZE = 16;
+// On Android, react-native-udp adds and removes sockets in one unsynchronised
+// table from different threads, so the closes of a round precede the next opens.
+const CLOSE_LEAD_MS = 100;
 
 const splitIntoBatches = (addresses) =>
   Array.from({ length: Math.ceil(addresses.length / BATCH_SIZE) }, (_, index) =>
@@ -11,7 +14,7 @@ const splitIntoBatches = (addresses) =>
 
 /**
  * Probes `await getAddresses()` in rounds, each on fresh sockets that stay open
- * for `intervalMs` to receive replies. `onRoundSent(hasSentUnicast)` follows
+ * for most of `intervalMs` to receive replies. `onRoundSent(hasSentUnicast)` follows
  * each round that had unicast addresses. Returns a function that stops it.
  */
 export const startProber = ({
@@ -66,8 +69,12 @@ export const startProber = ({
     return sends;
   };
 
-  const runRound = async () => {
+  const endRound = () => {
     closeSockets();
+    timer = setTimeout(runRound, CLOSE_LEAD_MS);
+  };
+
+  const runRound = async () => {
     const { broadcastAddress, unicastAddresses } = await getAddresses();
     if (broadcastAddress && !isStopped) {
       // The result is ignored: an iPhone cannot broadcast without an entitlement.
@@ -87,7 +94,7 @@ export const startProber = ({
         .filter(({ result }) => result === "timedOut")
         .map(({ address }) => address)
     );
-    timer = setTimeout(runRound, intervalMs);
+    timer = setTimeout(endRound, intervalMs - CLOSE_LEAD_MS);
     if (sends.length > 0) {
       onRoundSent(sends.some(({ result }) => result === "sent"));
     }
