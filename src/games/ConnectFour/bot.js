@@ -5,7 +5,7 @@ import { searchBestColumn } from "./search";
 // Each rate is the probability of doing that on one move.
 const SKILLS = {
   easy: { winRate: 0.8, blockRate: 0.5, searchRate: 0.2, maxDepth: 2 },
-  medium: { winRate: 1, blockRate: 1, searchRate: 0.7, maxDepth: 2 },
+  medium: { winRate: 1, blockRate: 1, searchRate: 0.25, maxDepth: 2 },
   hard: { winRate: 1, blockRate: 1, searchRate: 1, maxDepth: 42 },
 };
 const MAX_NODE_COUNT = 10_000;

@@ -2,8 +2,8 @@ import { applyMove, getOutcome, LINES, listLegalMoves } from "./rules";
 
 // Each rate is the probability of doing that on one move.
 const SKILLS = {
-  easy: { winRate: 0.7, blockRate: 0.4, perfectRate: 0 },
-  medium: { winRate: 1, blockRate: 1, perfectRate: 0.5 },
+  easy: { winRate: 0.5, blockRate: 0.4, perfectRate: 0 },
+  medium: { winRate: 1, blockRate: 1, perfectRate: 0.25 },
   hard: { winRate: 1, blockRate: 1, perfectRate: 1 },
 };
 const CENTER_CELL = 4;
