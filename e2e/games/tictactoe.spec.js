@@ -1,6 +1,6 @@
 import { selectCell } from "../../src/games/TicTacToe/bot";
 import { expect, test } from "../support/fixtures";
-import { getCell, tapCenter } from "../support/lineGames";
+import { getCell } from "../support/lineGames";
 
 const COMPUTER_TURN_MS = 1000;
 
@@ -31,6 +31,9 @@ test("Tic-Tac-Toe plays by touch from Game Detail to Result", async ({
     G = await app.readSavedG("tictactoe");
   }
   await expect(app.getText("You win!")).toBeVisible();
+  await expect(
+    app.page.getByRole("img", { name: "Round 1: X won" })
+  ).toBeVisible();
   await app.captureScreen("tictactoe-end");
 
   await app.tapButton("Next round");
@@ -46,7 +49,7 @@ test("taps during the computer's turn do nothing, and a relaunch resumes that tu
 }) => {
   await app.startGame("tictactoe", { hasFakeClock: true });
   await getCell(app, 4).tap();
-  await tapCenter(app, getCell(app, 0));
+  await getCell(app, 0).tap({ force: true });
   expect((await app.readSavedG("tictactoe")).board).toEqual([
     0, 0, 0, 0, 1, 0, 0, 0, 0,
   ]);

@@ -4,7 +4,10 @@ import { DIFFICULTY_MULTIPLIERS } from "../constants/games";
 
 export const HUMAN_NUMBER = 1;
 export const COMPUTER_NUMBER = 2;
+export const RECENT_ROUND_COUNT = 5;
 
+// The time that the deciding piece takes to land.
+const ROUND_FEEDBACK_DELAY_MS = 300;
 const ROUND_RESULT_DELAY_MS = 2200;
 const FINISH_RESULT_DELAY_MS = 300;
 const SOLO_RESULTS = ["draw", "win", "lose"];
@@ -54,6 +57,10 @@ export const createLineGame = (
     G.roundOutcome = outcome;
     if (outcome) {
       G.resultCounts[outcome.winnerNumber] += 1;
+      G.recentWinnerNumbers = [
+        ...G.recentWinnerNumbers,
+        outcome.winnerNumber,
+      ].slice(-RECENT_ROUND_COUNT);
     }
     if (outcome && isSolo) {
       G.score +=
@@ -81,6 +88,7 @@ export const createLineGame = (
       roundNumber: 1,
       // Indexed by winner number; index 0 counts draws.
       resultCounts: [0, 0, 0],
+      recentWinnerNumbers: [],
       score: 0,
       isFinished: false,
     }),
@@ -125,6 +133,7 @@ export const createLineGame = (
       if (isSolo && result && (result === "lose" || !hasSoloRounds)) {
         return {
           ...getSoloOutcome(G, result),
+          feedbackDelayMs: ROUND_FEEDBACK_DELAY_MS,
           resultDelayMs: ROUND_RESULT_DELAY_MS,
         };
       }

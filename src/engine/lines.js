@@ -32,3 +32,13 @@ export const getLineOutcome = (board, lines) => {
   }
   return board.includes(0) ? null : { winnerNumber: 0, winningCells: [] };
 };
+
+/** Returns whether `playerNumber` has a move on `board` that wins at once under `rules`. */
+export const hasWinningMove = (rules, board, playerNumber) =>
+  rules
+    .listLegalMoves(board)
+    .some(
+      (move) =>
+        rules.getOutcome(rules.applyMove(board, move, playerNumber))
+          ?.winnerNumber === playerNumber
+    );

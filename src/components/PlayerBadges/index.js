@@ -8,23 +8,37 @@ export const PLAYER_BADGES_HEIGHT = 58;
 export const PLAYER_EMBLEM_SIZE = 38;
 
 const MIN_REGULAR_WIDTH = 360;
+const FONT_SIZES = {
+  narrow: { name: 15, caption: 13 },
+  regular: { name: 18, caption: 13 },
+  tablet: { name: 23, caption: 17 },
+};
 
 /**
  * Two name plates. Each of `players` is `{ name, caption, emblem }`, and the
  * one at `activeIndex` is raised.
  */
-const PlayerBadges = ({ players, activeIndex }) => {
+const PlayerBadges = ({
+  players,
+  activeIndex,
+  height = PLAYER_BADGES_HEIGHT,
+}) => {
   const theme = useTheme();
-  const { width } = useScreenSize();
+  const { width, isTablet } = useScreenSize();
+  const phoneClass = width < MIN_REGULAR_WIDTH ? "narrow" : "regular";
+  const fontSizes = FONT_SIZES[isTablet ? "tablet" : phoneClass];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height }]}>
       {players.map(({ name, caption, emblem }, index) => (
         <View
           key={index}
           accessible
           style={[
             styles.badge,
-            { backgroundColor: theme.translucentCard },
+            {
+              backgroundColor: theme.translucentCard,
+              borderRadius: height / 2,
+            },
             index === activeIndex && [
               theme.outlined,
               { backgroundColor: theme.card },
@@ -33,14 +47,10 @@ const PlayerBadges = ({ players, activeIndex }) => {
         >
           {emblem}
           <View style={styles.texts}>
-            <Text
-              variant="display"
-              size={width < MIN_REGULAR_WIDTH ? 15 : 18}
-              numberOfLines={1}
-            >
+            <Text variant="display" size={fontSizes.name} numberOfLines={1}>
               {name}
             </Text>
-            <Text size={13} isSecondary numberOfLines={1}>
+            <Text size={fontSizes.caption} isSecondary numberOfLines={1}>
               {caption}
             </Text>
           </View>
@@ -51,11 +61,10 @@ const PlayerBadges = ({ players, activeIndex }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 12, height: PLAYER_BADGES_HEIGHT },
+  row: { flexDirection: "row", gap: 12 },
   badge: {
     alignItems: "center",
     borderColor: "transparent",
-    borderRadius: PLAYER_BADGES_HEIGHT / 2,
     borderWidth: 3,
     flex: 1,
     flexDirection: "row",

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { startTransition, useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import { getPlayerName, getRoundStatus } from "./status";
@@ -8,6 +8,7 @@ import FloatingLabels from "../../components/FloatingLabels";
 import { COLORS } from "../../constants/colors";
 import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
+import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
 import { COMPUTER_NUMBER, createLineGame, getTurnNumber } from "../lineGame";
 import LineGameView from "../LineGameView";
@@ -41,11 +42,8 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
     }
     const points = next.G.score - G.score;
     if (points > 0) {
-      labelsRef.current.showLabel({
-        x: 0,
-        y: 0,
-        text: formatMessage("common.pointsGained", { points }),
-      });
+      const text = formatMessage("common.pointsGained", { points });
+      startTransition(() => labelsRef.current.showLabel({ x: 0, y: 0, text }));
     }
     if (!next.ctx.gameover) {
       playFeedback(next.G.roundOutcome.winnerNumber === 0 ? "draw" : "bonus");
@@ -57,6 +55,12 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
     isComputerTurn && !isOver ? COMPUTER_DELAY_MS : null,
     { isPaused: props.isPaused }
   );
+
+  const startNextRound = useStableCallback(() => {
+    if (getState().G.roundOutcome) {
+      moves.startNextRound();
+    }
+  });
 
   const hasRounds = !isSolo || definition.hasSoloRounds;
   const renderActions = (buttonSize) => (
@@ -74,7 +78,7 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
         size={buttonSize}
         feedback="start"
         isDisabled={isOver || !outcome}
-        onPress={() => isRenderCurrent() && moves.startNextRound()}
+        onPress={startNextRound}
         style={styles.nextRound}
       />
     </>
@@ -88,6 +92,7 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
       lastCell={G.lastCell}
       outcome={outcome}
       roundNumber={G.roundNumber}
+      recentWinnerNumbers={G.recentWinnerNumbers}
       turnNumber={turnNumber}
       turnCaption={formatMessage(
         isComputerTurn ? `${scope}.thinking` : "common.yourTurn"
@@ -99,9 +104,10 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
         winCount: G.resultCounts[number],
       }))}
       status={getRoundStatus({
-        outcome,
+        definition,
+        options: props.options,
+        G,
         turnNumber,
-        isSolo,
         scope,
       })}
       renderActions={hasRounds ? renderActions : null}

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -9,24 +9,34 @@ import PlayerBadges, {
   PLAYER_BADGES_HEIGHT,
   PLAYER_EMBLEM_SIZE,
 } from "../../components/PlayerBadges";
-import PopIn from "../../components/PopIn";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFeedback } from "../../hooks/useFeedback";
-import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
+import { useSizeClass } from "../../hooks/useSizeClass";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
 import { getPlayfieldLayout } from "../layout";
 import PlayfieldLayout from "../PlayfieldLayout";
 
 const ACTION_GAP = 12;
-const NO_CELLS = [];
 const SIZES = {
-  compact: { emblemSize: 28, buttonSize: "small", actionHeight: 46 },
+  compact: {
+    badgeHeight: 50,
+    emblemSize: 28,
+    buttonSize: "small",
+    actionHeight: 46,
+  },
   regular: {
+    badgeHeight: PLAYER_BADGES_HEIGHT,
     emblemSize: PLAYER_EMBLEM_SIZE,
     buttonSize: "medium",
     actionHeight: 54,
+  },
+  tablet: {
+    badgeHeight: 80,
+    emblemSize: 54,
+    buttonSize: "medium",
+    actionHeight: 64,
   },
 };
 
@@ -38,6 +48,7 @@ const getCaption = (winCount, turnCaption) =>
  *
  * - `boardKit` is the game's boardKit.js.
  * - `players` lists `{ number, name, winCount }` in display order.
+ * - `recentWinnerNumbers` optionally lists the latest rounds' winners, oldest first.
  * - `status` is `{ message, expression }`.
  * - `renderActions(buttonSize)` fills a row of buttons; without it the board takes that room.
  * - `overlay` is drawn with its origin at the centre of the last move.
@@ -51,6 +62,7 @@ const LineGameView = ({
   lastCell,
   outcome,
   roundNumber,
+  recentWinnerNumbers,
   turnNumber,
   turnCaption,
   canMove,
@@ -60,24 +72,25 @@ const LineGameView = ({
   overlay,
   onMove,
 }) => {
-  const { Board, Piece, rules, aspectRatio, moveFeedback } = boardKit;
+  const { Board, Piece, rules, viewSize, moveFeedback } = boardKit;
   const playFeedback = useFeedback();
   const { shakeStyle, startShake } = useShake();
   const statusHeight = useCoachMessageHeight();
-  const { emblemSize, buttonSize, actionHeight } = useScreenSize().isCompact
-    ? SIZES.compact
-    : SIZES.regular;
+  const { badgeHeight, emblemSize, buttonSize, actionHeight } =
+    SIZES[useSizeClass()];
   const layout = getPlayfieldLayout(size, {
-    aspectRatio,
-    headerHeight: PLAYER_BADGES_HEIGHT,
+    aspectRatio: viewSize.width / viewSize.height,
+    headerHeight: badgeHeight,
     controlsHeight:
       statusHeight + (renderActions ? ACTION_GAP + actionHeight : 0),
   });
 
   // This follows CoachMessage's own announcement, which VoiceOver then drops.
   useAnnouncement(
-    lastCell !== null &&
-      `${boardKit.describeMove(board, lastCell)}. ${status.message}`
+    useDeferredValue(
+      lastCell !== null &&
+        `${boardKit.describeMove(board, lastCell)}. ${status.message}`
+    )
   );
 
   const soundedCellRef = useRef(lastCell);
@@ -87,6 +100,14 @@ const LineGameView = ({
     }
     soundedCellRef.current = lastCell;
   }, [lastCell, moveFeedback, playFeedback]);
+
+  const shownRoundRef = useRef(roundNumber);
+  useEffect(() => {
+    if (roundNumber !== shownRoundRef.current) {
+      startShake();
+    }
+    shownRoundRef.current = roundNumber;
+  }, [roundNumber, startShake]);
 
   const handleMove = useStableCallback((move) => {
     if (!canMove) {
@@ -101,8 +122,10 @@ const LineGameView = ({
   });
 
   const raisedNumber = outcome ? outcome.winnerNumber : turnNumber;
-  const header = (
+  // The header and the controls render after the frame that shows a move.
+  const header = useDeferredValue(
     <PlayerBadges
+      height={badgeHeight}
       activeIndex={players.findIndex(({ number }) => number === raisedNumber)}
       players={players.map(({ number, name, winCount }) => ({
         name,
@@ -119,7 +142,7 @@ const LineGameView = ({
     />
   );
 
-  const controls = (
+  const controls = useDeferredValue(
     <View style={styles.controls}>
       <CoachMessage {...status} isHighlighted={Boolean(outcome)} />
       {renderActions && (
@@ -130,27 +153,25 @@ const LineGameView = ({
     </View>
   );
 
+  const { x, y } = boardKit.getCellPoint(lastCell ?? 0);
+  const scale = layout.boardWidth / viewSize.width;
+
   return (
     <PlayfieldLayout layout={layout} header={header} controls={controls}>
       <Animated.View style={[styles.board, shakeStyle]}>
-        <PopIn key={roundNumber} fromScale={0.92} style={styles.board}>
-          <Board
-            board={board}
-            lastCell={lastCell}
-            winningCells={outcome?.winningCells ?? NO_CELLS}
-            turnNumber={turnNumber}
-            canMove={canMove}
-            width={layout.boardWidth}
-            onMove={handleMove}
-          />
-        </PopIn>
+        <Board
+          board={board}
+          lastCell={lastCell}
+          outcome={outcome}
+          roundNumber={roundNumber}
+          recentWinnerNumbers={recentWinnerNumbers}
+          turnNumber={turnNumber}
+          canMove={canMove}
+          width={layout.boardWidth}
+          onMove={handleMove}
+        />
       </Animated.View>
-      <View
-        style={[
-          styles.overlay,
-          boardKit.getCellCenter(lastCell ?? 0, layout.boardWidth),
-        ]}
-      >
+      <View style={[styles.overlay, { left: x * scale, top: y * scale }]}>
         {overlay}
       </View>
     </PlayfieldLayout>

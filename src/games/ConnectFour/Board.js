@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
@@ -38,25 +39,51 @@ const Marker = ({ cell, isWinning, delayMs, scale }) => {
   );
 };
 
+/** `cellList` is the cells joined by commas, so that an unchanged player's discs do not render. */
+const RestingDiscs = memo(function RestingDiscs({ playerNumber, cellList }) {
+  return (
+    cellList !== "" && (
+      <DiscPaths
+        playerNumber={playerNumber}
+        points={cellList.split(",").map(Number).map(getCellPoint)}
+      />
+    )
+  );
+});
+
 const Board = ({
   board,
   lastCell,
-  winningCells,
+  outcome,
   turnNumber,
   canMove,
   width,
   onMove,
 }) => {
   const scale = width / VIEW_WIDTH;
+  const winningCells = outcome?.winningCells ?? [];
   const hasLastMove = lastCell !== null;
   const landingDelayMs = hasLastMove ? getFallDurationMs(lastCell) : 0;
   const hasWinner = winningCells.length > 0;
   const markedCells = hasWinner || !hasLastMove ? winningCells : [lastCell];
 
-  const listRestingPoints = (playerNumber) =>
+  const listRestingCells = (playerNumber) =>
     board.flatMap((value, cell) =>
-      value === playerNumber && cell !== lastCell ? [getCellPoint(cell)] : []
+      value === playerNumber && cell !== lastCell ? [cell] : []
     );
+
+  // A marker appears only once its disc has landed, so it can render later.
+  const markers = useDeferredValue(
+    markedCells.map((cell, index) => (
+      <Marker
+        key={`${lastCell}-${cell}`}
+        cell={cell}
+        isWinning={hasWinner}
+        delayMs={landingDelayMs + index * WINNING_MARKER_INTERVAL_MS}
+        scale={scale}
+      />
+    ))
+  );
 
   return (
     <View style={styles.board}>
@@ -64,10 +91,10 @@ const Board = ({
         <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
           <FrameBack />
           {PLAYER_NUMBERS.map((playerNumber) => (
-            <DiscPaths
+            <RestingDiscs
               key={playerNumber}
               playerNumber={playerNumber}
-              points={listRestingPoints(playerNumber)}
+              cellList={listRestingCells(playerNumber).join()}
             />
           ))}
         </Svg>
@@ -82,15 +109,7 @@ const Board = ({
       </View>
       <View style={styles.layer}>
         <FrameFace />
-        {markedCells.map((cell, index) => (
-          <Marker
-            key={`${lastCell}-${cell}`}
-            cell={cell}
-            isWinning={hasWinner}
-            delayMs={landingDelayMs + index * WINNING_MARKER_INTERVAL_MS}
-            scale={scale}
-          />
-        ))}
+        {markers}
       </View>
       <Columns
         board={board}

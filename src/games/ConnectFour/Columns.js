@@ -1,14 +1,15 @@
-import { memo, useRef, useState } from "react";
+import { memo, useDeferredValue, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Disc, { DISC_SIZE } from "./Disc";
 import { CELL_SIZE, FRAME, getCellPoint, getColumnX, LANE_Y } from "./geometry";
 import { getColumnLabel, listColumnDiscs } from "./labels";
 import { getLandingCell, GRID } from "./rules";
+import GestureCell from "../../components/GestureCell";
 import { listIndexes } from "../../engine/grid";
 
 const COLUMNS = listIndexes(GRID.columnCount);
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
+const CENTER_COLUMN = 3;
 const HIGHLIGHT_INSET = 4;
 
 // A Pressable cannot follow a finger into another column, so each column is a
@@ -44,14 +45,11 @@ const Column = memo(function Column({
   };
 
   return (
-    <View
-      accessible
-      role="button"
-      aria-label={getColumnLabel(column, [...discDigits])}
+    <GestureCell
+      label={getColumnLabel(column, [...discDigits])}
       aria-disabled={!canMove}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onPress(column)}
-      onStartShouldSetResponder={() => canMove}
+      onActivate={() => onPress(column)}
+      onStartShouldSetResponder={() => true}
       onResponderGrant={handleGrant}
       onResponderMove={(event) => onAim(getTouchedColumn(event))}
       onResponderRelease={handleRelease}
@@ -65,7 +63,8 @@ const Column = memo(function Column({
   );
 });
 
-const Preview = ({ column, landingCell, playerNumber, scale }) => {
+/** The disc that waits above `column`, and while `isAiming` the path that it will take. */
+const Preview = ({ column, isAiming, landingCell, playerNumber, scale }) => {
   const width = (CELL_SIZE - HIGHLIGHT_INSET) * scale;
   const size = DISC_SIZE * scale;
   const renderDisc = (y, opacity) => (
@@ -75,56 +74,65 @@ const Preview = ({ column, landingCell, playerNumber, scale }) => {
   );
   return (
     <View
-      testID="column-preview"
       style={[
         styles.column,
         styles.preview,
         { left: getColumnX(column) * scale - width / 2, width },
       ]}
     >
-      <View
-        style={[
-          styles.layer,
-          styles.highlight,
-          {
-            borderRadius: width / 2,
-            height: (FRAME.height - 2 * HIGHLIGHT_INSET) * scale,
-            top: (FRAME.y + HIGHLIGHT_INSET) * scale,
-            width,
-          },
-        ]}
-      />
+      {isAiming && (
+        <View
+          testID="column-preview"
+          style={[
+            styles.layer,
+            styles.highlight,
+            {
+              borderRadius: width / 2,
+              height: (FRAME.height - 2 * HIGHLIGHT_INSET) * scale,
+              top: (FRAME.y + HIGHLIGHT_INSET) * scale,
+              width,
+            },
+          ]}
+        />
+      )}
       {renderDisc(LANE_Y, 1)}
-      {landingCell !== undefined &&
+      {isAiming &&
+        landingCell !== undefined &&
         renderDisc(getCellPoint(landingCell).y, 0.5)}
     </View>
   );
 };
 
-/** The seven touch targets, with a preview of the move while a finger is down. */
+/** The seven touch targets and the player's next disc, which follows a finger that is down. */
 const Columns = ({ board, turnNumber, canMove, scale, onMove }) => {
   const [aimedColumn, setAimedColumn] = useState(null);
+  const previewColumn = aimedColumn ?? CENTER_COLUMN;
+  // The labels render after the frame that shows a move; `onMove` checks the turn itself.
+  const targets = useDeferredValue(
+    COLUMNS.map((column) => (
+      <Column
+        key={column}
+        column={column}
+        discDigits={listColumnDiscs(board, column).join("")}
+        canMove={canMove}
+        scale={scale}
+        onAim={setAimedColumn}
+        onPress={onMove}
+      />
+    ))
+  );
   return (
     <>
-      {canMove && aimedColumn !== null && (
+      {canMove && (
         <Preview
-          column={aimedColumn}
-          landingCell={getLandingCell(board, aimedColumn)}
+          column={previewColumn}
+          isAiming={aimedColumn !== null}
+          landingCell={getLandingCell(board, previewColumn)}
           playerNumber={turnNumber}
           scale={scale}
         />
       )}
-      {COLUMNS.map((column) => (
-        <Column
-          key={column}
-          column={column}
-          discDigits={listColumnDiscs(board, column).join("")}
-          canMove={canMove}
-          scale={scale}
-          onAim={setAimedColumn}
-          onPress={onMove}
-        />
-      ))}
+      {targets}
     </>
   );
 };

@@ -1,13 +1,13 @@
 import { memo } from "react";
 import Svg, { G, Path } from "react-native-svg";
 
-import { createCirclesPath, HOLE_RADIUS } from "./geometry";
+import { formatCircles, HOLE_RADIUS } from "./geometry";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 
 /** The side of a Disc's square, in drawing units. */
 export const DISC_SIZE = 42;
 
-const createStarsPath = (points) =>
+const formatStars = (points) =>
   points
     .map(
       ({ x, y }) =>
@@ -15,35 +15,34 @@ const createStarsPath = (points) =>
     )
     .join("");
 
-const createShinePath = (points) =>
+const formatShines = (points) =>
   points.map(({ x, y }) => `M${x - 13} ${y - 5}q2-6 8-8`).join("");
 
 /** One player's discs at `points`, as three paths. A ring or a star tells the players apart. */
-export const DiscPaths = ({ playerNumber, points }) =>
-  points.length > 0 && (
-    <G stroke={COLORS.outline} strokeWidth={2.6} strokeLinecap="round">
+export const DiscPaths = ({ playerNumber, points }) => (
+  <G stroke={COLORS.outline} strokeWidth={2.6} strokeLinecap="round">
+    <Path
+      d={formatCircles(points, HOLE_RADIUS)}
+      fill={PLAYER_COLORS[playerNumber - 1]}
+    />
+    {playerNumber === 1 ? (
+      <Path d={formatCircles(points, 9)} fill="none" opacity={0.5} />
+    ) : (
       <Path
-        d={createCirclesPath(points, HOLE_RADIUS)}
-        fill={PLAYER_COLORS[playerNumber - 1]}
+        d={formatStars(points)}
+        fill={COLORS.outline}
+        stroke="none"
+        opacity={0.5}
       />
-      {playerNumber === 1 ? (
-        <Path d={createCirclesPath(points, 9)} fill="none" opacity={0.5} />
-      ) : (
-        <Path
-          d={createStarsPath(points)}
-          fill={COLORS.outline}
-          stroke="none"
-          opacity={0.5}
-        />
-      )}
-      <Path
-        d={createShinePath(points)}
-        fill="none"
-        stroke={COLORS.white}
-        opacity={0.8}
-      />
-    </G>
-  );
+    )}
+    <Path
+      d={formatShines(points)}
+      fill="none"
+      stroke={COLORS.white}
+      opacity={0.8}
+    />
+  </G>
+);
 
 const Disc = ({ playerNumber, size }) => (
   <Svg width={size} height={size} viewBox={`0 0 ${DISC_SIZE} ${DISC_SIZE}`}>

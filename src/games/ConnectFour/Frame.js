@@ -2,7 +2,7 @@ import { memo } from "react";
 import Svg, { G, Path, Rect } from "react-native-svg";
 
 import {
-  createCirclesPath,
+  formatCircles,
   FRAME,
   getCellPoint,
   HOLE_RADIUS,
@@ -21,7 +21,7 @@ const FACE_PATH = [
   `v${height - 2 * rx}${corner(-rx, rx)}`,
   `h${2 * rx - width}${corner(-rx, -rx)}`,
   `v${2 * rx - height}${corner(rx, -rx)}z`,
-  createCirclesPath(HOLE_POINTS, HOLE_RADIUS),
+  formatCircles(HOLE_POINTS, HOLE_RADIUS),
 ].join("");
 
 const HOLE_SHADOWS_PATH = HOLE_POINTS.map(

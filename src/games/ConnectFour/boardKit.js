@@ -1,6 +1,6 @@
 import Board from "./Board";
 import Disc from "./Disc";
-import { getCellCenter, VIEW_HEIGHT, VIEW_WIDTH } from "./geometry";
+import { getCellPoint, VIEW_HEIGHT, VIEW_WIDTH } from "./geometry";
 import { describeMove, getPieceName } from "./labels";
 import * as rules from "./rules";
 
@@ -9,10 +9,10 @@ export const BOARD_KIT = {
   rules,
   Board,
   Piece: Disc,
-  aspectRatio: VIEW_WIDTH / VIEW_HEIGHT,
+  viewSize: { width: VIEW_WIDTH, height: VIEW_HEIGHT },
   moveFeedback: "drop",
   messageScope: "games.connect4",
-  getCellCenter,
+  getCellPoint,
   getPieceName,
   describeMove,
 };

@@ -1,4 +1,5 @@
 import { GRID } from "./rules";
+import { formatEllipse } from "../../components/Drawing/layers";
 import { getColumn, getRow } from "../../engine/grid";
 
 // Lengths are in drawing units, which a board scales by `width / VIEW_WIDTH`.
@@ -31,17 +32,5 @@ export const getCellPoint = (cell) => ({
   y: FRAME.y + FRAME_PADDING + (getRow(GRID, cell) + 0.5) * CELL_SIZE,
 });
 
-/** Returns the centre of `cell` in points, on a board of `boardWidth`. */
-export const getCellCenter = (cell, boardWidth) => {
-  const { x, y } = getCellPoint(cell);
-  const scale = boardWidth / VIEW_WIDTH;
-  return { left: x * scale, top: y * scale };
-};
-
-export const createCirclesPath = (points, radius) =>
-  points
-    .map(
-      ({ x, y }) =>
-        `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0z`
-    )
-    .join("");
+export const formatCircles = (points, radius) =>
+  points.map(({ x, y }) => formatEllipse(x, y, radius)).join("");

@@ -1,92 +1,82 @@
-import { memo } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
-import Svg from "react-native-svg";
+import { memo, useDeferredValue, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { getCellCenter, getCellSize } from "./geometry";
+import { CELL_PITCH, getCellSquare, VIEW_WIDTH } from "./geometry";
 import { getCellLabel } from "./labels";
-import Mark from "./Mark";
-import OutlinedStroke, { DRAW_DURATION_MS } from "./OutlinedStroke";
-import Panel from "../../components/Panel";
-import { COLORS } from "../../constants/colors";
-import { OUTLINE_WIDTH } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
-
-// How far the strike passes each end cell's centre, as a share of the line.
-const STRIKE_OVERSHOOT = 0.17;
-const MARK_RATIO = 0.86;
-
-const getCellBounds = (cell, boardWidth) => {
-  const size = getCellSize(boardWidth);
-  const { left, top } = getCellCenter(cell, boardWidth);
-  return {
-    height: size,
-    left: left - size / 2,
-    top: top - size / 2,
-    width: size,
-  };
-};
+import PlacedMark from "./PlacedMark";
+import Shelf from "./Shelf";
+import Spectator from "./Spectator";
+import TileDecorations from "./TileDecorations";
+import Tray from "./Tray";
+import GestureCell from "../../components/GestureCell";
 
 const Cell = memo(function Cell({
   cell,
   value,
   isWinning,
-  canMove,
-  boardWidth,
+  isDisabled,
+  scale,
   onMove,
 }) {
-  const theme = useTheme();
-  const size = getCellSize(boardWidth);
-  const restingColor = theme.isDark ? theme.card : COLORS.surface;
+  const label = useMemo(
+    () => getCellLabel(cell, value, isWinning),
+    [cell, value, isWinning]
+  );
+  const markCell = () => onMove(cell);
   return (
-    <Pressable
-      role="button"
-      aria-label={getCellLabel(cell, value, isWinning)}
-      disabled={!canMove}
-      onPress={() => onMove(cell)}
-      style={({ pressed }) => [
-        styles.cell,
-        {
-          backgroundColor: isWinning ? COLORS.green : restingColor,
-          borderRadius: size * 0.18,
-        },
-        getCellBounds(cell, boardWidth),
-        pressed && styles.pressed,
-      ]}
+    <GestureCell
+      label={label}
+      aria-disabled={isDisabled}
+      onActivate={markCell}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={markCell}
+      style={getCellSquare(cell, CELL_PITCH, scale)}
     />
   );
 });
 
-const Strike = ({ cells, boardWidth }) => {
-  const from = getCellCenter(cells[0], boardWidth);
-  const to = getCellCenter(cells.at(-1), boardWidth);
-  const [deltaX, deltaY] = [to.left - from.left, to.top - from.top];
-  const formatPoint = (ratio) =>
-    `${from.left + deltaX * ratio} ${from.top + deltaY * ratio}`;
-  return (
-    <View style={styles.strike}>
-      <Svg width={boardWidth} height={boardWidth}>
-        <OutlinedStroke
-          d={`M${formatPoint(-STRIKE_OVERSHOOT)}L${formatPoint(1 + STRIKE_OVERSHOOT)}`}
-          length={Math.hypot(deltaX, deltaY) * (1 + 2 * STRIKE_OVERSHOOT)}
-          color={COLORS.white}
-          width={boardWidth * 0.05}
-          outlineWidth={OUTLINE_WIDTH}
-          isAnimated
-          delayMs={DRAW_DURATION_MS}
-        />
-      </Svg>
-    </View>
-  );
+const getMood = (cell, value, outcome) => {
+  if (!outcome?.winnerNumber) {
+    return "calm";
+  }
+  if (value !== outcome.winnerNumber) {
+    return "losing";
+  }
+  return outcome.winningCells.includes(cell) ? "winning" : "calm";
 };
 
-const Board = ({ board, lastCell, winningCells, canMove, width, onMove }) => {
-  const theme = useTheme();
-  const hasWinner = winningCells.length > 0;
-  return (
-    <View style={styles.board}>
-      <Panel
-        color={theme.isDark ? theme.getTint(COLORS.teal) : COLORS.teal}
-        style={[styles.board, { borderRadius: width * 0.08 }]}
+const getSpectatorExpression = (outcome, canMove) => {
+  if (outcome) {
+    return outcome.winnerNumber === 0 ? "sleepy" : "surprised";
+  }
+  return canMove ? "happy" : "curious";
+};
+
+const Board = ({
+  board,
+  outcome,
+  roundNumber,
+  recentWinnerNumbers,
+  canMove,
+  width,
+  onMove,
+}) => {
+  const scale = width / VIEW_WIDTH;
+  const winningCells = outcome?.winningCells ?? [];
+
+  // Only the tray and the marks render before the frame that answers a touch.
+  const scenery = useDeferredValue(
+    <>
+      <TileDecorations board={board} winningCells={winningCells} />
+      <Shelf
+        roundNumber={roundNumber}
+        isRoundOver={Boolean(outcome)}
+        recentWinnerNumbers={recentWinnerNumbers}
+        scale={scale}
+      />
+      <Spectator
+        expression={getSpectatorExpression(outcome, canMove)}
+        scale={scale}
       />
       {board.map((value, cell) => (
         <Cell
@@ -94,52 +84,39 @@ const Board = ({ board, lastCell, winningCells, canMove, width, onMove }) => {
           cell={cell}
           value={value}
           isWinning={winningCells.includes(cell)}
-          canMove={canMove}
-          boardWidth={width}
+          isDisabled={!canMove}
+          scale={scale}
           onMove={onMove}
         />
       ))}
-      {hasWinner && <Strike cells={winningCells} boardWidth={width} />}
-      {board.map(
-        (value, cell) =>
-          value !== 0 && (
-            <View
-              key={cell}
-              style={[
-                styles.mark,
-                getCellBounds(cell, width),
-                hasWinner && !winningCells.includes(cell) && styles.dimmed,
-              ]}
-            >
-              <Mark
+    </>,
+    null
+  );
+
+  return (
+    <>
+      <Tray />
+      {scenery}
+      <View style={styles.marks}>
+        {board.map(
+          (value, cell) =>
+            value !== 0 && (
+              <PlacedMark
+                key={cell}
+                cell={cell}
                 playerNumber={value}
-                size={getCellSize(width) * MARK_RATIO}
-                isAnimated={cell === lastCell}
-                isHappy={winningCells.includes(cell)}
+                mood={getMood(cell, value, outcome)}
+                scale={scale}
               />
-            </View>
-          )
-      )}
-    </View>
+            )
+        )}
+      </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  board: { flex: 1 },
-  cell: {
-    borderColor: COLORS.outline,
-    borderWidth: OUTLINE_WIDTH,
-    position: "absolute",
-  },
-  pressed: { transform: [{ scale: 0.94 }] },
-  mark: {
-    alignItems: "center",
-    justifyContent: "center",
-    pointerEvents: "none",
-    position: "absolute",
-  },
-  dimmed: { opacity: 0.55 },
-  strike: { inset: 0, pointerEvents: "none", position: "absolute" },
+  marks: { inset: 0, pointerEvents: "none", position: "absolute" },
 });
 
 export default Board;

@@ -1,20 +1,32 @@
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import Animated, {
   useAnimatedProps,
   useSharedValue,
   withDelay,
   withTiming,
 } from "react-native-reanimated";
-import { G, Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
+import { OUTLINE_WIDTH } from "../../constants/theme";
 
-export const DRAW_DURATION_MS = 260;
+export const DRAW_DURATION_MS = 240;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const DrawnPath = ({ length, delayMs, ...pathProps }) => {
-  const progress = useSharedValue(0);
+/**
+ * The outlined path `d`, which draws itself from the share `startProgress` after
+ * `delayMs`. `length` is that of its longest subpath.
+ */
+const DrawnStroke = ({
+  d,
+  length,
+  color,
+  width,
+  startProgress = 0,
+  delayMs = 0,
+}) => {
+  const progress = useSharedValue(startProgress);
   useEffect(() => {
     progress.set(
       withDelay(delayMs, withTiming(1, { duration: DRAW_DURATION_MS }))
@@ -25,42 +37,23 @@ const DrawnPath = ({ length, delayMs, ...pathProps }) => {
     // A dash of no length would still show its round cap.
     strokeOpacity: progress.get() > 0 ? 1 : 0,
   }));
-  return (
+  const renderPath = (stroke, strokeWidth) => (
     <AnimatedPath
+      d={d}
+      fill="none"
+      stroke={stroke}
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
       strokeDasharray={[length, 2 * length]}
       animatedProps={animatedProps}
-      {...pathProps}
     />
   );
-};
-
-/**
- * The path `d` in `color`, with a dark outline. With `isAnimated` it draws
- * itself after `delayMs`; `length` is that of its longest subpath.
- */
-const OutlinedStroke = ({
-  d,
-  length,
-  color,
-  width,
-  outlineWidth,
-  isAnimated,
-  delayMs = 0,
-}) => {
-  const renderPath = (stroke, strokeWidth) => {
-    const pathProps = { d, stroke, strokeWidth };
-    return isAnimated ? (
-      <DrawnPath length={length} delayMs={delayMs} {...pathProps} />
-    ) : (
-      <Path {...pathProps} />
-    );
-  };
   return (
-    <G fill="none" strokeLinecap="round">
-      {renderPath(COLORS.outline, width + 2 * outlineWidth)}
+    <>
+      {renderPath(COLORS.outline, width + 2 * OUTLINE_WIDTH)}
       {renderPath(color, width)}
-    </G>
+    </>
   );
 };
 
-export default OutlinedStroke;
+export default memo(DrawnStroke);

@@ -1,5 +1,5 @@
 import Board from "./Board";
-import { getCellCenter } from "./geometry";
+import { getCellPoint, VIEW_HEIGHT, VIEW_WIDTH } from "./geometry";
 import { getCellLabel, getPieceName } from "./labels";
 import Mark from "./Mark";
 import * as rules from "./rules";
@@ -9,10 +9,10 @@ export const BOARD_KIT = {
   rules,
   Board,
   Piece: Mark,
-  aspectRatio: 1,
+  viewSize: { width: VIEW_WIDTH, height: VIEW_HEIGHT },
   moveFeedback: "move",
   messageScope: "games.tictactoe",
-  getCellCenter,
+  getCellPoint,
   getPieceName,
   describeMove: (board, cell) => getCellLabel(cell, board[cell], false),
 };

@@ -62,6 +62,22 @@ test("the starter alternates, whoever moved last", () => {
   expect(starters).toEqual(["1", "0", "1"]);
 });
 
+test("a run keeps the winners of its last five rounds", () => {
+  const game = startScriptedGame(DEFINITION, { mode: "local2p" });
+  for (const round of [
+    DRAW,
+    STARTER_WIN,
+    STARTER_WIN,
+    DRAW,
+    SECOND_WIN,
+    SECOND_WIN,
+  ]) {
+    game.playRound(round);
+    game.moves.startNextRound();
+  }
+  expect(game.getState().G.recentWinnerNumbers).toEqual([2, 1, 0, 2, 1]);
+});
+
 test("the first loss ends a solo run and keeps its points", () => {
   const game = startSolo();
   expect(game.playRound(STARTER_WIN).ctx.gameover).toBeUndefined();

@@ -11,6 +11,12 @@ export default {
     "You take turns to go first.",
   ],
   prompt: "Tap a square to mark it",
+  round: "Round %{number}",
+  trophies: {
+    0: "Round %{number}: a draw",
+    1: "Round %{number}: X won",
+    2: "Round %{number}: O won",
+  },
   pieces: { 1: "X", 2: "O" },
   cell: "%{position}, %{content}",
   winningCell: "%{position}, %{content}, winning line",
