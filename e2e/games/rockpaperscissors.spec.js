@@ -1,7 +1,9 @@
+import { listCenters } from "../support/centers";
 import { expect, test } from "../support/fixtures";
 
 const GAME_ID = "rockpaperscissors";
 const BEAT_MS = 380;
+const DOUBLE_TAP_GUARD_MS = 250;
 const WINNING_BUTTONS = { rock: "Paper", paper: "Scissors", scissors: "Rock" };
 const LOSING_BUTTONS = { rock: "Scissors", paper: "Rock", scissors: "Paper" };
 
@@ -19,10 +21,21 @@ const playRound = async (app, buttonsByComputerPick) => {
   await finishCountdown(app);
 };
 
+const tapAfterGuard = async (app, name) => {
+  await app.getButton(name).waitFor();
+  await app.page.clock.fastForward(DOUBLE_TAP_GUARD_MS);
+  await app.tapButton(name);
+};
+
 const pickInTurn = async (app, firstButton, secondButton) => {
-  await app.tapButton(firstButton);
-  await app.tapButton("I'm Player 2");
-  await app.tapButton(secondButton);
+  for (const name of [
+    "Next round",
+    firstButton,
+    "I'm Player 2",
+    secondButton,
+  ]) {
+    await tapAfterGuard(app, name);
+  }
   await finishCountdown(app);
 };
 
@@ -64,10 +77,13 @@ test("two players' first pick is neither shown nor labelled before the reveal", 
   await expect(app.getText("Pass the phone to Player 2!")).toBeVisible();
   expect(await app.playfield.ariaSnapshot()).not.toMatch(/scissors/i);
   await captureAtRest(app, "handover");
-  await app.tapButton("I'm Player 2");
+  // The second tap of a double tap lands where Paper appears, and must not pick it.
+  const [readyPoint] = await listCenters(app.getButton("I'm Player 2"));
+  await app.touch.tapPoint(readyPoint);
+  await app.touch.tapPoint(readyPoint);
   await expect(app.page.getByLabel("Two closed hands, waiting")).toBeVisible();
   await captureAtRest(app, "second-pick");
-  await app.tapButton("Paper");
+  await tapAfterGuard(app, "Paper");
   await finishCountdown(app);
   await expect(
     app.page.getByLabel("Player 1: Scissors. Player 2: Paper.")
@@ -75,7 +91,6 @@ test("two players' first pick is neither shown nor labelled before the reveal", 
   await captureAtRest(app, "two-players");
 
   for (let roundIndex = 0; roundIndex < 2; roundIndex += 1) {
-    await app.tapButton("Next round");
     await pickInTurn(app, "Paper", "Rock");
   }
   await app.waitForResult();

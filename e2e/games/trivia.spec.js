@@ -2,6 +2,7 @@ import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { createGame } from "../../src/games/Trivia/game";
 import { QUESTIONS } from "../../src/games/Trivia/questionPools";
+import { listCenters } from "../support/centers";
 import { expect, test } from "../support/fixtures";
 
 const CURSOR = { seed: 1, index: 0 };
@@ -9,6 +10,7 @@ const CURSOR = { seed: 1, index: 0 };
 const continueGame = async (app, level, fields) => {
   const options = { level, seed: 1 };
   await app.open("/game/trivia", {
+    hasFakeClock: true,
     records: {
       levelProgress: [createLevelProgress("trivia", level)],
       "savedGame.trivia": createTurnBasedSave(
@@ -102,11 +104,14 @@ test("acceptance check 8: 12 typed on the keypad is marked correct, and a lone m
     await app.tapButton(keyName);
   }
   await app.captureScreen("trivia-maths");
-  await app.tapButton("Check");
+  // The second tap of a double tap must not reach Next, which replaces Check.
+  const [checkPoint] = await listCenters(app.getButton("Check"));
+  await app.touch.tapPoint(checkPoint);
+  await app.touch.tapPoint(checkPoint);
 
   await expect(app.getText("That's right!")).toBeVisible();
   await expect(app.page.getByLabel("1 right out of 1 so far")).toBeVisible();
-  await app.captureScreen("trivia-maths-correct");
+  await captureAtRest(app, "maths-correct");
 });
 
 test("a new game after a relaunch asks a different question", async ({
@@ -144,7 +149,7 @@ test("the longest question, answers and explanation fit at 320 × 568", async ({
     response: answer,
     results: Array(7).fill(true),
   });
-  await app.captureScreen("trivia-longest");
+  await captureAtRest(app, "longest");
   await app.setDevice("small");
 
   await expect(app.getButton("Next")).toBeInViewport({ ratio: 1 });
@@ -167,7 +172,7 @@ test("the longest sum and entry fit at 320 × 568", async ({ app }) => {
     response: -880,
     results: [false],
   });
-  await app.captureScreen("trivia-maths-longest");
+  await captureAtRest(app, "maths-longest");
   await app.setDevice("small");
 
   expect(await hasTextWithinBounds(app.page.getByTestId("question-card"))).toBe(

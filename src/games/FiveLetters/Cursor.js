@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
   withSpring,
 } from "react-native-reanimated";
 import Svg from "react-native-svg";
@@ -21,9 +22,10 @@ const CAT = (
 /** The frame that slides to where the next letter goes. `hasCat` is false over a known letter. */
 const Cursor = ({ rowIndex, columnIndex, size, isVisible, hasCat }) => {
   const theme = useTheme();
-  const x = getCellOffset(columnIndex) * size;
+  const targetOffset = getCellOffset(columnIndex);
+  const offset = useDerivedValue(() => withSpring(targetOffset, SLIDE_SPRING));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(x, SLIDE_SPRING) }],
+    transform: [{ translateX: offset.get() * size }],
   }));
   return (
     <Animated.View

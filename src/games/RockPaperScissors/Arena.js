@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Arm from "./Arm";
@@ -8,6 +9,7 @@ import Icon from "../../components/Icon";
 import Mascot from "../../components/Mascot";
 import Panel from "../../components/Panel";
 import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Sunburst from "../../components/Sunburst";
 import Text from "../../components/Text";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
@@ -27,25 +29,27 @@ const getPoseName = (playerNumber, winnerNumber) => {
   return playerNumber === winnerNumber ? "winner" : "loser";
 };
 
-const WinStars = ({ winCount, size }) => (
-  <View style={styles.stars}>
-    {listIndexes(WINS_PER_MATCH).map((index) =>
-      index < winCount ? (
-        <PopIn key={index} fromScale={2.2}>
-          <Icon name="star" size={size} />
-        </PopIn>
-      ) : (
-        <View
-          key={index}
-          style={[
-            styles.emptyStar,
-            { height: size * 0.5, margin: size * 0.25, width: size * 0.5 },
-          ]}
-        />
-      )
-    )}
-  </View>
-);
+const WinStars = memo(function WinStars({ winCount, size }) {
+  return (
+    <View style={styles.stars}>
+      {listIndexes(WINS_PER_MATCH).map((index) =>
+        index < winCount ? (
+          <PopIn key={index} fromScale={2.2}>
+            <Icon name="star" size={size} />
+          </PopIn>
+        ) : (
+          <View
+            key={index}
+            style={[
+              styles.emptyStar,
+              { height: size * 0.5, margin: size * 0.25, width: size * 0.5 },
+            ]}
+          />
+        )
+      )}
+    </View>
+  );
+});
 
 const formatHandsLabel = (picks, isSolo) =>
   picks
@@ -116,8 +120,8 @@ const Arena = ({ G, isSolo, width, height }) => {
         </Text>
         <WinStars winCount={G.roundWins[1]} size={24 * scale} />
       </View>
-      <PopIn
-        key={title}
+      <PopOnChange
+        value={title}
         fromScale={0.7}
         style={[
           styles.banner,
@@ -136,7 +140,7 @@ const Arena = ({ G, isSolo, width, height }) => {
             {detail}
           </Text>
         )}
-      </PopIn>
+      </PopOnChange>
     </Panel>
   );
 };
@@ -173,4 +177,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Arena;
+export default memo(Arena);

@@ -47,8 +47,8 @@ const Hand = ({ shape, color, width, hasSleeve = false }) => {
             />
           </>
         )}
-        {HAND_LAYERS[shape].map(({ kind, d }) => (
-          <Path key={d} d={d} {...LAYER_PAINTS[kind]} />
+        {HAND_LAYERS[shape].map(({ kind, d }, index) => (
+          <Path key={index} d={d} {...LAYER_PAINTS[kind]} />
         ))}
         <Path d={CUFF_PATH} fill={color} />
       </G>

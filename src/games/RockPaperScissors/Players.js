@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
@@ -17,30 +18,33 @@ const ACTIVE_INDEXES = { firstPick: 0, handover: 1, secondPick: 1 };
 // Indexed by the number of the round's winner.
 const COMPUTER_EXPRESSIONS = ["surprised", "sad", "cheering"];
 
+const Emblem = memo(function Emblem({ color, catExpression }) {
+  return catExpression ? (
+    <Svg width={CAT_SIZE} height={CAT_SIZE} viewBox={CAT_FACE_VIEW_BOX}>
+      <CatFace expression={catExpression} furColor={color} />
+    </Svg>
+  ) : (
+    <View style={[styles.emblem, { backgroundColor: color }]}>
+      <Icon name="person" size={21} />
+    </View>
+  );
+});
+
 const Players = ({ G, isSolo }) => {
   const winnerNumber = G.phase === "reveal" ? getWinnerNumber(G.picks) : null;
-
-  const renderEmblem = (index) =>
-    isSolo && index === 1 ? (
-      <Svg width={CAT_SIZE} height={CAT_SIZE} viewBox={CAT_FACE_VIEW_BOX}>
-        <CatFace
-          expression={COMPUTER_EXPRESSIONS[winnerNumber]}
-          furColor={PLAYER_COLORS[index]}
-        />
-      </Svg>
-    ) : (
-      <View style={[styles.emblem, { backgroundColor: PLAYER_COLORS[index] }]}>
-        <Icon name="person" size={21} />
-      </View>
-    );
-
+  const computerExpression = COMPUTER_EXPRESSIONS[winnerNumber] ?? "happy";
   return (
     <PlayerBadges
       activeIndex={winnerNumber ? winnerNumber - 1 : ACTIVE_INDEXES[G.phase]}
       players={G.roundWins.map((count, index) => ({
         name: formatPlayerName(index + 1, isSolo),
         caption: formatMessage("common.winCount", { count }),
-        emblem: renderEmblem(index),
+        emblem: (
+          <Emblem
+            color={PLAYER_COLORS[index]}
+            catExpression={isSolo && index === 1 ? computerExpression : null}
+          />
+        ),
       }))}
     />
   );
@@ -58,4 +62,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Players;
+export default memo(Players);

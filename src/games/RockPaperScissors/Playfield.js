@@ -1,4 +1,5 @@
-import { useRef } from "react";
+import { useDeferredValue, useRef } from "react";
+import { View } from "react-native";
 
 import Arena from "./Arena";
 import { BEAT_MS } from "./Arm";
@@ -15,6 +16,7 @@ import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useStableCallback } from "../../hooks/useStableCallback";
@@ -45,6 +47,9 @@ const Playfield = (props) => {
   const labelsRef = useRef(null);
   const { mode } = props.options;
   const isSolo = mode === "solo";
+  const deferredG = useDeferredValue(G);
+  // For two players the shapes and the step button replace each other under the finger.
+  const guardStyle = useDoubleTapGuard(isSolo ? null : G.phase);
   const layout = getPlayfieldLayout(props.size, {
     headerHeight: PLAYER_BADGES_HEIGHT,
     controlsHeight: Math.round(props.size.height * CONTROLS_HEIGHT_FRACTION),
@@ -115,8 +120,8 @@ const Playfield = (props) => {
   return (
     <PlayfieldLayout
       layout={layout}
-      header={<Players G={G} isSolo={isSolo} />}
-      controls={controls}
+      header={<Players G={deferredG} isSolo={isSolo} />}
+      controls={<View style={guardStyle}>{controls}</View>}
     >
       <Arena
         G={G}

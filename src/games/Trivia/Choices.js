@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatGameMessage } from "./messages";
@@ -95,4 +96,4 @@ const styles = StyleSheet.create({
   mark: { position: "absolute", right: -9, top: -11 },
 });
 
-export default Choices;
+export default memo(Choices);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
 import CatFace from "../../components/CatFace";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
@@ -41,9 +41,9 @@ const Host = ({ title, detail, expression, hasCrown, scale }) => {
   const { card } = useTheme();
   return (
     <View style={[styles.row, { height: HOST_HEIGHT * scale }]}>
-      <PopIn key={expression} fromScale={0.8} style={styles.cat}>
+      <PopOnChange value={expression} style={styles.cat}>
         <HostCat expression={expression} hasCrown={hasCrown} scale={scale} />
-      </PopIn>
+      </PopOnChange>
       <View
         accessible
         testID="host-bubble"

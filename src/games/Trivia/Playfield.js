@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { startTransition, useDeferredValue, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -29,6 +29,7 @@ import { COLORS } from "../../constants/colors";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useShake } from "../../hooks/useShake";
 import { useStableCallback } from "../../hooks/useStableCallback";
@@ -48,6 +49,10 @@ const Playfield = (props) => {
   const layout = getQuizLayout(props.size, hasKeypad);
   const { scale, controlsScale } = layout;
   const isAnswered = G.response !== null;
+  // The host and the track follow the answer itself by a frame.
+  const deferredG = useDeferredValue(G);
+  // On the keypad, Next replaces Check under the same finger.
+  const guardStyle = useDoubleTapGuard(hasKeypad && isAnswered);
   useAnnouncement(formatAnnouncement(G));
 
   const submitResponse = (dispatchMove, response) => {
@@ -65,30 +70,36 @@ const Playfield = (props) => {
       props.onLevelComplete();
     }
     playFeedback(hasJustPassed ? "bonus" : "correct");
-    labelsRef.current.showLabel({
-      x: layout.boardWidth / 2,
-      y: layout.boardHeight,
-      text: formatMessage("common.pointsGained", {
-        points: next.G.score - G.score,
-      }),
-    });
+    startTransition(() =>
+      labelsRef.current.showLabel({
+        x: layout.boardWidth / 2,
+        y: layout.boardHeight,
+        text: formatMessage("common.pointsGained", {
+          points: next.G.score - G.score,
+        }),
+      })
+    );
   };
 
-  const submitTypedText = () => {
+  const selectChoice = useStableCallback((choice) =>
+    submitResponse(moves.selectChoice, choice)
+  );
+
+  const submitTypedText = useStableCallback(() => {
     if (parseIntegerAnswer(typedText) === null) {
       playFeedback("invalid");
       startShake();
     } else {
       submitResponse(moves.submitText, typedText);
     }
-  };
+  });
 
-  const advanceQuestion = () => {
+  const advanceQuestion = useStableCallback(() => {
     if (getState().G.response !== null && moves.advanceQuestion()) {
       playFeedback("flip");
       setTypedText("");
     }
-  };
+  });
 
   const handleKeyPress = useStableCallback((key) => {
     playFeedback("key");
@@ -110,12 +121,13 @@ const Playfield = (props) => {
           question={G.question}
           response={G.response}
           scale={controlsScale}
-          onSelect={(choice) => submitResponse(moves.selectChoice, choice)}
+          onSelect={selectChoice}
         />
       )}
       <View
         style={[
           styles.action,
+          guardStyle,
           {
             height: Math.min(ACTION_HEIGHT * controlsScale, MAX_ACTION_HEIGHT),
           },
@@ -145,16 +157,16 @@ const Playfield = (props) => {
       layout={layout}
       header={
         <ProgressTrack
-          results={G.results}
-          isAnswered={isAnswered}
+          results={deferredG.results}
+          isAnswered={deferredG.response !== null}
           size={layout.headerHeight}
         />
       }
       controls={controls}
     >
       <Host
-        {...getHostReaction(G)}
-        hasCrown={countCorrect(G.results) >= PASS_COUNT}
+        {...getHostReaction(deferredG)}
+        hasCrown={countCorrect(deferredG.results) >= PASS_COUNT}
         scale={scale}
       />
       <Animated.View style={[styles.card, shakeStyle]}>

@@ -9,39 +9,45 @@ import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
 
+const NumberDisc = memo(function NumberDisc({ number, isCurrent, size }) {
+  const theme = useTheme();
+  return (
+    <View
+      style={[
+        styles.disc,
+        {
+          backgroundColor: theme.card,
+          borderRadius: size / 2,
+          height: size,
+          width: size,
+        },
+        isCurrent && styles.current,
+      ]}
+    >
+      <Text
+        variant="display"
+        size={size * 0.52}
+        color={isCurrent ? COLORS.textPrimary : theme.textSecondary}
+      >
+        {number}
+      </Text>
+    </View>
+  );
+});
+
 /** One disc of diameter `size` for each question: its result, or else its number. */
 const ProgressTrack = ({ results, isAnswered, size }) => {
-  const theme = useTheme();
-
-  const renderDisc = (index) => {
-    if (index < results.length) {
-      return <ResultMark key={index} isCorrect={results[index]} size={size} />;
-    }
-    const isCurrent = index === results.length && !isAnswered;
-    return (
-      <View
+  const renderDisc = (index) =>
+    index < results.length ? (
+      <ResultMark key={index} isCorrect={results[index]} size={size} />
+    ) : (
+      <NumberDisc
         key={index}
-        style={[
-          styles.disc,
-          {
-            backgroundColor: theme.card,
-            borderRadius: size / 2,
-            height: size,
-            width: size,
-          },
-          isCurrent && styles.current,
-        ]}
-      >
-        <Text
-          variant="display"
-          size={size * 0.52}
-          color={isCurrent ? COLORS.textPrimary : theme.textSecondary}
-        >
-          {index + 1}
-        </Text>
-      </View>
+        number={index + 1}
+        isCurrent={index === results.length && !isAnswered}
+        size={size}
+      />
     );
-  };
 
   return (
     <View

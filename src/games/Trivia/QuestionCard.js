@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatGameMessage } from "./messages";
@@ -6,7 +7,7 @@ import { formatSigned } from "./sums";
 import TopicLabel from "./TopicLabel";
 import { TOPICS } from "./topics";
 import Panel from "../../components/Panel";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Sunburst from "../../components/Sunburst";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
@@ -71,9 +72,8 @@ const QuestionCard = ({ question, response, typedText, height, scale }) => {
       style={styles.card}
     >
       <Sunburst />
-      <PopIn
-        key={question.text}
-        fromScale={0.8}
+      <PopOnChange
+        value={question.text}
         style={[
           styles.content,
           { gap: 5 * scale, paddingHorizontal: 10 * scale },
@@ -102,7 +102,7 @@ const QuestionCard = ({ question, response, typedText, height, scale }) => {
             scale={scale}
           />
         )}
-      </PopIn>
+      </PopOnChange>
     </Panel>
   );
 };
@@ -122,4 +122,4 @@ const styles = StyleSheet.create({
   mark: { position: "absolute", right: -10, top: -14 },
 });
 
-export default QuestionCard;
+export default memo(QuestionCard);

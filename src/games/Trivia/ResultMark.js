@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import Icon from "../../components/Icon";
@@ -34,4 +35,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default ResultMark;
+export default memo(ResultMark);

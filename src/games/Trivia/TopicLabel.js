@@ -20,8 +20,8 @@ const TopicLabel = ({ topic, isStacked, scale }) => {
           strokeLinejoin="round"
         >
           <Circle cx={24} cy={24} r={31} fill={COLORS.surface} />
-          {TOPICS[topic].emblem.map(([path, fill]) => (
-            <Path key={path} d={path} fill={fill} />
+          {TOPICS[topic].emblem.map(([path, fill], index) => (
+            <Path key={index} d={path} fill={fill} />
           ))}
         </G>
       </Svg>
