@@ -1,3 +1,6 @@
+import { createSavedGame } from "../../dev/sampleRecords";
+import { advanceState, createInitialState } from "../../src/games/Snake/game";
+import { selectDirection } from "../../test/games/Snake/autopilot";
 import { expect, test } from "../support/fixtures";
 
 test("acceptance check 1: Snake runs offline on a fresh install and saves its score", async ({
@@ -11,11 +14,44 @@ test("acceptance check 1: Snake runs offline on a fresh install and saves its sc
   await app.advanceTime(1100);
   await app.swipeBoard("down");
   await app.advanceTime(400);
-  await app.captureScreen("snake-play");
+  await expect(app.page.getByLabel("1 apple")).toBeVisible();
   await app.waitForResult();
   await app.captureScreen("snake-result");
 
   expect(await app.readRecord("bestScores")).toMatchObject([
     { gameId: "snake", value: 10 },
   ]);
+});
+
+test("a continued game keeps its apples and ends at the wall", async ({
+  app,
+}) => {
+  const state = createInitialState({ seed: 1 });
+  while (state.fruitCount < 15) {
+    advanceState(state, { commands: [selectDirection(state)] });
+  }
+  await app.open("/game/snake", {
+    hasFakeClock: true,
+    records: {
+      "savedGame.snake": createSavedGame(
+        { ...state, events: [] },
+        { score: state.score }
+      ),
+    },
+  });
+  await app.tapButton("Continue");
+  await expect(app.page.getByLabel("15 apples")).toBeVisible();
+  const countdown = app.page.getByTestId("countdown");
+  while (await countdown.isVisible()) {
+    await app.advanceTime(250);
+  }
+  await app.captureScreen("snake-play");
+
+  // Game Play deletes the save when the game ends.
+  while (await app.readRecord("savedGame.snake")) {
+    await app.advanceTime(250);
+  }
+  await app.captureScreen("snake-end");
+  await app.waitForResult();
+  await expect(app.page.getByText(/^You ate \d+ apples/)).toBeVisible();
 });

@@ -3,48 +3,29 @@ import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withSpring,
 } from "react-native-reanimated";
-import Svg, { G, Path } from "react-native-svg";
+import Svg from "react-native-svg";
 
-import { BONUS_STEPS } from "./game";
-import { getCellCenter } from "./geometry";
+import { APPLE_LAYERS, FRUIT_VIEW_BOX, PEAR_LAYERS } from "./fruitLayers";
+import { BONUS_STEPS, GRID } from "./game";
+import Drawing from "../../components/Drawing";
 import { COLORS } from "../../constants/colors";
+import { getCellCenter } from "../../engine/cellGeometry";
 
-const FRUIT_CELLS = 1.2;
+const FRUIT_CELLS = 1.3;
 const POP_SPRING = { damping: 10, stiffness: 240, mass: 0.6 };
 
-const DRAWINGS = {
-  fruitCell: (
-    <>
-      <Path
-        d="M0-8c-12-6-17 6-13 15s10 9 13 7c3 2 9 2 13-7s-1-21-13-15z"
-        fill={COLORS.coral}
-      />
-      <Path d="M0-8q0-9 8-10q1 8-8 10" fill={COLORS.emerald} />
-      <Path d="M-9 1q-1-4 2-5" stroke={COLORS.white} />
-    </>
-  ),
-  bonusCell: (
-    <>
-      <Path
-        d="M0-12c6 0 5 7 9 12s3 17-9 17s-13-12-9-17s3-12 9-12z"
-        fill={COLORS.yellow}
-      />
-      <Path d="M0-12q0-6 8-6q0 7-8 6" fill={COLORS.emerald} />
-      <Path
-        d="M0 1q.8 4.2 5 5q-4.2.8-5 5q-.8-4.2-5-5q4.2-.8 5-5"
-        fill={COLORS.white}
-        stroke="none"
-      />
-    </>
-  ),
-};
+const FIELD_LAYERS = { fruitCell: APPLE_LAYERS, bonusCell: PEAR_LAYERS };
 
 const BonusTimer = ({ state }) => {
+  const scaleX = useDerivedValue(
+    () => state.get().bonusStepsLeft / BONUS_STEPS
+  );
   const style = useAnimatedStyle(() => ({
-    transform: [{ scaleX: state.get().bonusStepsLeft / BONUS_STEPS }],
+    transform: [{ scaleX: scaleX.get() }],
   }));
   return (
     <View style={styles.timerTrack}>
@@ -69,7 +50,7 @@ const Fruit = ({ state, cellField, cellSize }) => {
     }
   );
   const style = useAnimatedStyle(() => {
-    const { x, y } = getCellCenter(cell.get());
+    const { x, y } = getCellCenter(GRID, cell.get());
     return {
       opacity: cell.get() === -1 ? 0 : 1,
       transform: [
@@ -81,16 +62,8 @@ const Fruit = ({ state, cellField, cellSize }) => {
   });
   return (
     <Animated.View style={[styles.fruit, { width: size, height: size }, style]}>
-      <Svg width={size} height={size} viewBox="-20 -20 40 40">
-        <G
-          fill="none"
-          stroke={COLORS.outline}
-          strokeWidth={2.8}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
-          {DRAWINGS[cellField]}
-        </G>
+      <Svg width={size} height={size} viewBox={FRUIT_VIEW_BOX}>
+        <Drawing layers={FIELD_LAYERS[cellField]} />
       </Svg>
       {cellField === "bonusCell" && <BonusTimer state={state} />}
     </Animated.View>

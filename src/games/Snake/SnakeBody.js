@@ -6,47 +6,47 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { G, Path } from "react-native-svg";
 
-import { getBodyPath, getBulgePath } from "./geometry";
+import { SKIN_COLOR } from "./colors";
+import { BODY_RADIUS, getBodyPath, getContourPath } from "./geometry";
 import { COLORS } from "../../constants/colors";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const BODY_WIDTH = 0.66;
-const BULGE_WIDTH = 0.92;
-
-const Stroke = ({ path, ...strokeProps }) => (
+const SharedValuePath = ({ path, ...pathProps }) => (
   <AnimatedPath
     animatedProps={useAnimatedProps(() => ({ d: path.get() }))}
-    {...strokeProps}
+    {...pathProps}
   />
 );
 
 const SnakeBody = ({ state, cellSize }) => {
   const bodyPath = useDerivedValue(() => getBodyPath(state.get(), cellSize));
-  const bulgePath = useDerivedValue(() => getBulgePath(state.get(), cellSize));
-  const outlineWidth = cellSize * 0.17;
-  const renderLayer = (stroke, extraWidth) => (
-    <G stroke={stroke}>
-      <Stroke
+  const contourPath = useDerivedValue(() =>
+    getContourPath(state.get(), cellSize)
+  );
+  const renderLayer = (color, extraWidth) => (
+    <G stroke={color}>
+      <SharedValuePath
         path={bodyPath}
-        strokeWidth={cellSize * BODY_WIDTH + extraWidth}
+        strokeWidth={cellSize * 2 * BODY_RADIUS + extraWidth}
       />
-      <Stroke
-        path={bulgePath}
-        strokeWidth={cellSize * BULGE_WIDTH + extraWidth}
+      <SharedValuePath
+        path={contourPath}
+        fill={color}
+        strokeWidth={extraWidth}
       />
     </G>
   );
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        {renderLayer(COLORS.outline, outlineWidth)}
-        {renderLayer(COLORS.emerald, 0)}
-        <Stroke
+        {renderLayer(COLORS.outline, cellSize * 0.18)}
+        {renderLayer(SKIN_COLOR, 0)}
+        <SharedValuePath
           path={bodyPath}
           stroke={COLORS.yellow}
-          strokeWidth={cellSize * 0.22}
-          strokeDasharray={[0.1, cellSize * 0.62]}
+          strokeWidth={cellSize * 0.26}
+          strokeDasharray={[0.1, cellSize * 0.55]}
         />
       </G>
     </Svg>

@@ -6,10 +6,11 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle, Ellipse, G, Path } from "react-native-svg";
 
-import { getHeadAngle, getHeadPosition, isNearFruit } from "./geometry";
+import { SKIN_COLOR } from "./colors";
+import { getHeadPosition, isNearFruit } from "./geometry";
 import { COLORS } from "../../constants/colors";
 
-const HEAD_CELLS = 1.9;
+const HEAD_CELLS = 2.1;
 
 // Each face looks to the right.
 const FACE_DETAILS = {
@@ -55,7 +56,7 @@ const Face = ({ name, expression }) => {
           strokeWidth={2.2}
           strokeLinecap="round"
         >
-          <Ellipse rx={14} ry={12.5} fill={COLORS.emerald} />
+          <Ellipse rx={14} ry={12.5} fill={SKIN_COLOR} />
           <Circle cx={-1.5} cy={-7} r={6} fill={COLORS.white} />
           <Circle cx={-1.5} cy={7} r={6} fill={COLORS.white} />
           {FACE_DETAILS[name]}
@@ -74,7 +75,7 @@ const SnakeHead = ({ state, cellSize }) => {
       transform: [
         { translateX: x * cellSize - size / 2 },
         { translateY: y * cellSize - size / 2 },
-        { rotate: `${getHeadAngle(state.get()).toFixed(3)}rad` },
+        { rotate: `${state.get().headAngle.toFixed(3)}rad` },
       ],
     };
   });

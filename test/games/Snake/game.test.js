@@ -1,9 +1,9 @@
 import fc from "fast-check";
 
+import { selectDirection } from "./autopilot";
 import { getCellIndex } from "../../../src/engine/grid";
 import * as rules from "../../../src/games/Snake/game";
 import { findOutcome, runSteps } from "../../support/realTime";
-import { selectDirection } from "./autopilot";
 
 const MOVE_STEPS = rules.getMoveSteps(0);
 
@@ -17,6 +17,22 @@ const createState = (fields) => ({
 
 const runMoves = (state, moveCount, commands) =>
   runSteps(rules, state, moveCount * MOVE_STEPS, { commands });
+
+const runGracePeriod = (state) => runSteps(rules, state, rules.GRACE_STEPS);
+
+const createStateAtWall = () =>
+  createState({ body: [getCell(10, 5), getCell(9, 5), getCell(8, 5)] });
+
+const createStateBesideBody = () =>
+  createState({
+    body: [
+      getCell(5, 5),
+      getCell(4, 5),
+      getCell(4, 6),
+      getCell(5, 6),
+      getCell(6, 6),
+    ],
+  });
 
 const playToEnd = (seed, onStep = () => {}) => {
   const state = rules.createInitialState({ seed });
@@ -48,25 +64,45 @@ test("moving into the cell that the tail is leaving is safe", () => {
 });
 
 test("moving into the body loses", () => {
-  const state = createState({
-    body: [
-      getCell(5, 5),
-      getCell(4, 5),
-      getCell(4, 6),
-      getCell(5, 6),
-      getCell(6, 6),
-    ],
-  });
-  expect(findOutcome(runMoves(state, 1, ["down"])).result).toBe("lose");
+  const state = runMoves(createStateBesideBody(), 1, ["down"]);
+  expect(findOutcome(runGracePeriod(state)).result).toBe("lose");
 });
 
 test("moving into the wall loses", () => {
-  expect(findOutcome(runMoves(createState(), 5, ["up"])).result).toBe("lose");
+  const state = runMoves(createStateAtWall(), 1);
+  expect(findOutcome(runGracePeriod(state)).result).toBe("lose");
+});
+
+test("a turn in the last step of the grace period avoids the wall", () => {
+  const state = runMoves(createStateAtWall(), 1);
+  runSteps(rules, state, rules.GRACE_STEPS - 1);
+  runSteps(rules, state, 1, { commands: ["up"] });
+  expect([state.isOver, state.body[0]]).toEqual([false, getCell(10, 4)]);
+});
+
+test("a turn in the grace period replaces a turn into the body", () => {
+  const state = runMoves(createStateBesideBody(), 1, ["down"]);
+  runSteps(rules, state, 1, { commands: ["up"] });
+  expect(state.body[0]).toBe(getCell(5, 4));
+});
+
+test("repeated input does not extend the grace period", () => {
+  const state = runMoves(createStateAtWall(), 1);
+  for (let step = 0; step < rules.GRACE_STEPS; step += 1) {
+    rules.advanceState(state, { commands: ["right"] });
+  }
+  expect(state.isOver).toBe(true);
+});
+
+test("the head rotates towards a turn before it reaches the next cell", () => {
+  const state = runSteps(rules, createState(), 4, { commands: ["down"] });
+  expect(state.body[0]).toBe(getCell(3, 4));
+  expect(state.headAngle).toBeCloseTo(0.76, 2);
 });
 
 test("a fruit scores 10 and adds a cell", () => {
   const state = runMoves(createState({ fruitCell: getCell(4, 4) }), 1);
-  expect([state.score, state.body.length]).toEqual([10, 4]);
+  expect([state.score, state.body.length]).toEqual([10, 5]);
 });
 
 test("the fifth fruit brings a bonus fruit", () => {

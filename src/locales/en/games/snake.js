@@ -11,5 +11,6 @@ export default {
   ],
   startPrompt: "Swipe to start",
   boardLabel: "The snake's garden",
+  appleCount: { one: "1 apple", other: "%{count} apples" },
   summary: { one: "You ate 1 apple.", other: "You ate %{count} apples." },
 };
