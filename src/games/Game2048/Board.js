@@ -1,64 +1,73 @@
-import { StyleSheet, View } from "react-native";
+import { memo, useDeferredValue, useEffect, useRef } from "react";
+import { StyleSheet } from "react-native";
 
+import Cells, { BOARD_UNITS, GAP_UNITS } from "./Cells";
 import { GRID } from "./game";
 import Tile from "./Tile";
+import FloatingLabels from "../../components/FloatingLabels";
 import Panel from "../../components/Panel";
-import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
-import { getColumn, getRow, listIndexes } from "../../engine/grid";
+import { getCellCenter } from "../../engine/cellGeometry";
+import { useStableCallback } from "../../hooks/useStableCallback";
 import { useTheme } from "../../hooks/useTheme";
+import { formatMessage } from "../../i18n";
 
-export const getBoardMetrics = (boardSize) => {
-  const gap = boardSize * 0.028;
-  const cellSize = (boardSize - 2 * OUTLINE_WIDTH - 5 * gap) / 4;
-  const getCellOrigin = (cell) => ({
-    left: gap + getColumn(GRID, cell) * (cellSize + gap),
-    top: gap + getRow(GRID, cell) * (cellSize + gap),
-  });
-  return { gap, cellSize, getCellOrigin };
-};
+const WOOD_COLOR = "#FFC98A";
 
-const Board = ({ tiles, absorbedTiles, size }) => {
+const Board = ({ G, size }) => {
   const theme = useTheme();
-  const { gap, cellSize, getCellOrigin } = getBoardMetrics(size);
-  const boardColor = theme.isDark ? theme.card : COLORS.orange;
-  const cellStyle = {
-    backgroundColor: theme.isDark
-      ? COLORS.backgroundDark
-      : theme.getTint(COLORS.orange),
-    borderRadius: cellSize * 0.2,
-    height: cellSize,
-    width: cellSize,
-  };
+  const scale = (size - 2 * OUTLINE_WIDTH) / BOARD_UNITS;
+  const cellSize = 100 * scale;
+  const gap = GAP_UNITS * scale;
+  // The new tile and the points mount after the render that starts the slide.
+  const nextTileId = useDeferredValue(G.nextTileId);
+  const score = useDeferredValue(G.score);
+
+  const labelsRef = useRef(null);
+  const previousScoreRef = useRef(score);
+  const showPoints = useStableCallback((points) => {
+    const [tile] = G.absorbedTiles;
+    if (points > 0 && tile) {
+      const { x, y } = getCellCenter(GRID, tile.cell, cellSize + gap);
+      labelsRef.current.showLabel({
+        x: x + gap / 2,
+        y: y - cellSize / 2,
+        text: formatMessage("common.pointsGained", { points }),
+      });
+    }
+  });
+  useEffect(() => {
+    showPoints(score - previousScoreRef.current);
+    previousScoreRef.current = score;
+  }, [score, showPoints]);
+
   // A stable order keeps each tile mounted while it slides.
-  const allTiles = [...tiles, ...absorbedTiles].sort(
-    (first, second) => first.id - second.id
-  );
+  const tiles = [...G.tiles, ...G.absorbedTiles]
+    .filter((tile) => tile.id < nextTileId)
+    .sort((first, second) => first.id - second.id);
   return (
-    <Panel color={boardColor} style={styles.board}>
-      {listIndexes(16).map((cell) => (
-        <View
-          key={cell}
-          style={[styles.cell, cellStyle, getCellOrigin(cell)]}
-        />
-      ))}
-      {allTiles.map((tile) => (
-        <Tile
-          key={tile.id}
-          cell={tile.cell}
-          value={tile.value}
-          isAbsorbed={absorbedTiles.includes(tile)}
-          cellSize={cellSize}
-          gap={gap}
-        />
-      ))}
-    </Panel>
+    <>
+      <Panel
+        color={theme.isDark ? theme.divider : WOOD_COLOR}
+        style={styles.board}
+      >
+        <Cells />
+        {tiles.map((tile) => (
+          <Tile
+            key={tile.id}
+            cell={tile.cell}
+            value={tile.value}
+            isAbsorbed={G.absorbedTiles.includes(tile)}
+            cellSize={cellSize}
+            gap={gap}
+          />
+        ))}
+      </Panel>
+      <FloatingLabels ref={labelsRef} />
+    </>
   );
 };
 
-const styles = StyleSheet.create({
-  board: { flex: 1 },
-  cell: { position: "absolute" },
-});
+const styles = StyleSheet.create({ board: { flex: 1, zIndex: 0 } });
 
-export default Board;
+export default memo(Board);

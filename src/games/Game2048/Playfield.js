@@ -1,9 +1,10 @@
-import { useCallback, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { useCallback, useDeferredValue, useState } from "react";
+import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import Board, { getBoardMetrics } from "./Board";
+import Board from "./Board";
+import Controls from "./Controls";
 import {
   canSlide,
   createGame,
@@ -11,24 +12,25 @@ import {
   GOAL_VALUE,
   UNDO_LIMIT,
 } from "./game";
-import Button from "../../components/Button";
-import DirectionKey from "../../components/DirectionKey";
-import FinishButton from "../../components/FinishButton";
-import FloatingLabels from "../../components/FloatingLabels";
-import StatusMessage, {
-  STATUS_MESSAGE_HEIGHT,
-} from "../../components/StatusMessage";
+import GoalCelebration from "./GoalCelebration";
+import GoalProgress from "./GoalProgress";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useSwipeGesture } from "../../engine/useSwipeGesture";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import { useFeedback } from "../../hooks/useFeedback";
+import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useShake } from "../../hooks/useShake";
+import { useSizeClass } from "../../hooks/useSizeClass";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
 
-const CONTROLS_HEIGHT = 108;
-const KEY_DIRECTIONS = ["left", "up", "down", "right"];
+const CELEBRATION_MS = 2400;
+const SIZES = {
+  compact: { headerHeight: 56, controlsHeight: 106, buttonSize: "small" },
+  regular: { headerHeight: 88, controlsHeight: 186, buttonSize: "small" },
+  tablet: { headerHeight: 104, controlsHeight: 232, buttonSize: "large" },
+};
 
 const getStatusMessage = (G, ctx) => {
   const value = getHighestValue(G.tiles);
@@ -49,39 +51,47 @@ const Playfield = (props) => {
     useTurnBasedGame(createGame, props);
   const playFeedback = useFeedback();
   const { shakeStyle, startShake } = useShake();
-  const labelsRef = useRef(null);
+  const [isCelebrating, setIsCelebrating] = useState(false);
+  const { buttonSize, ...sectionHeights } = SIZES[useSizeClass()];
   const layout = getPlayfieldLayout(props.size, {
     aspectRatio: 1,
-    headerHeight: STATUS_MESSAGE_HEIGHT,
-    controlsHeight: CONTROLS_HEIGHT,
+    sidePanelWidth: 400,
+    ...sectionHeights,
   });
   const remainingUndoCount = UNDO_LIMIT - undoCount;
+  // The header and the controls follow the render that starts the slide.
+  const highestValue = useDeferredValue(getHighestValue(G.tiles));
+  const message = useDeferredValue(getStatusMessage(G, ctx));
+  const canFinish = useDeferredValue(G.score > 0 && !ctx.gameover);
 
-  const showPoints = (points, cell) => {
-    const { cellSize, getCellOrigin } = getBoardMetrics(layout.boardWidth);
-    const { left, top } = getCellOrigin(cell);
-    labelsRef.current.showLabel({
-      x: left + cellSize / 2,
-      y: top,
-      text: formatMessage("common.pointsGained", { points }),
-    });
-  };
+  usePausableTimeout(
+    () => setIsCelebrating(false),
+    isCelebrating ? CELEBRATION_MS : null,
+    { isPaused: props.isPaused }
+  );
 
   const slideBoard = useStableCallback((direction) => {
-    const { tiles, score } = getState().G;
-    if (!canSlide(tiles, direction)) {
+    const previous = getState();
+    if (previous.ctx.gameover || props.isPaused) {
+      return;
+    }
+    if (!canSlide(previous.G.tiles, direction)) {
       startShake();
       return;
     }
     const next = moves.slide(direction);
-    if (next?.G.score > score) {
-      const hasReachedGoal =
-        getHighestValue(tiles) < GOAL_VALUE &&
-        getHighestValue(next.G.tiles) === GOAL_VALUE;
-      playFeedback(hasReachedGoal ? "bonus" : "merge");
-      showPoints(next.G.score - score, next.G.absorbedTiles[0].cell);
-    } else if (next) {
-      playFeedback("slide");
+    if (!next) {
+      return;
+    }
+    const hasReachedGoal =
+      getHighestValue(previous.G.tiles) < GOAL_VALUE &&
+      getHighestValue(next.G.tiles) === GOAL_VALUE;
+    // The celebration covers the board, so the next move dismisses it.
+    setIsCelebrating(hasReachedGoal);
+    if (hasReachedGoal) {
+      playFeedback("win");
+    } else {
+      playFeedback(next.G.score > previous.G.score ? "merge" : "slide");
     }
   });
 
@@ -95,61 +105,41 @@ const Playfield = (props) => {
     )
   );
 
-  const controls = (
-    <View style={styles.controls}>
-      <View style={styles.row}>
-        {KEY_DIRECTIONS.map((direction) => (
-          <DirectionKey
-            key={direction}
-            direction={direction}
-            onSelect={slideBoard}
-            style={styles.control}
-          />
-        ))}
-      </View>
-      <View style={styles.row}>
-        <Button
-          label={formatMessage("games.2048.undo", { remainingUndoCount })}
-          icon="undo"
-          size="small"
-          feedback="undo"
-          isDisabled={!canUndo || remainingUndoCount <= 0}
-          onPress={undo}
-          style={styles.control}
-        />
-        <FinishButton
-          isDisabled={G.score === 0 || Boolean(ctx.gameover)}
-          onPress={moves.finish}
-          style={styles.control}
-        />
-      </View>
-    </View>
-  );
-
   return (
     <PlayfieldLayout
       layout={layout}
-      header={<StatusMessage message={getStatusMessage(G, ctx)} isEmphasized />}
-      controls={controls}
+      header={
+        <GoalProgress
+          highestValue={highestValue}
+          message={message}
+          width={layout.controlsWidth}
+          height={layout.headerHeight}
+        />
+      }
+      controls={
+        <Controls
+          height={layout.controlsHeight}
+          buttonSize={buttonSize}
+          remainingUndoCount={remainingUndoCount}
+          canUndo={canUndo && remainingUndoCount > 0}
+          canFinish={canFinish}
+          onSlide={slideBoard}
+          onUndo={undo}
+          onFinish={moves.finish}
+        />
+      }
       gesture={swipeGesture}
     >
       <Animated.View style={[styles.board, shakeStyle]}>
-        <Board
-          tiles={G.tiles}
-          absorbedTiles={G.absorbedTiles}
-          size={layout.boardWidth}
-        />
+        <Board G={G} size={layout.boardWidth} />
       </Animated.View>
-      <FloatingLabels ref={labelsRef} />
+      {isCelebrating && highestValue >= GOAL_VALUE && (
+        <GoalCelebration boardSize={layout.boardWidth} />
+      )}
     </PlayfieldLayout>
   );
 };
 
-const styles = StyleSheet.create({
-  board: { flex: 1 },
-  controls: { gap: 14 },
-  row: { flexDirection: "row", gap: 12 },
-  control: { flex: 1, minHeight: 47 },
-});
+const styles = StyleSheet.create({ board: { flex: 1 } });
 
 export default Playfield;
