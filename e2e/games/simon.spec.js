@@ -52,6 +52,11 @@ test("a continued game replays its sequence and accepts overlapping fingers", as
   await app.tapButton("Continue");
   await app.playfield.waitFor();
   await app.advanceTime(COUNTDOWN_MS);
+  const light = app.page.getByTestId("light-heart");
+  while ((await light.evaluate((element) => element.style.opacity)) !== "1") {
+    await app.advanceTime(50);
+  }
+  await app.captureScreen("simon-play");
   await advanceUntilVisible(app, app.getText("Your turn"));
 
   await app.touch.pressFinger(await getPadCenter(app, "Red heart"), 0);
@@ -60,5 +65,4 @@ test("a continued game replays its sequence and accepts overlapping fingers", as
 
   await expect(app.page.getByLabel("Round 5: 2 of 5")).toBeVisible();
   await expect(app.page.getByTestId("light-clover")).toHaveCSS("opacity", "1");
-  await app.captureScreen("simon-play");
 });

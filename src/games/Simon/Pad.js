@@ -20,7 +20,7 @@ const PRESS_STEPS = 18;
 const PRESS_DEPTH = 0.07;
 
 const Pad = ({ state, index, size, isEnabled, isWrong, onTap }) => {
-  const { name, color, unlitColor, outerCorner, symbolPath } = PADS[index];
+  const { name, color, outerCorner, symbolPath } = PADS[index];
   const pressDepth = useReducedMotion() ? 0 : PRESS_DEPTH;
   const handleTouchDown = useCallback(() => {
     "worklet";
@@ -61,14 +61,14 @@ const Pad = ({ state, index, size, isEnabled, isWrong, onTap }) => {
               styles.face,
               shapeStyle,
               {
-                backgroundColor: isWrong ? COLORS.textSecondary : unlitColor,
-                boxShadow: `inset 0 ${-bevelHeight}px 0 #241F3A33, inset 0 ${bevelHeight / 2}px 0 #FFFFFF40`,
+                backgroundColor: isWrong ? COLORS.gray : color,
+                boxShadow: `inset 0 ${-bevelHeight}px 0 #241F3A24, inset 0 ${bevelHeight / 2}px 0 #FFFFFF8C`,
               },
             ]}
           >
             <PadSymbol
               path={symbolPath}
-              size={size * 0.72}
+              size={size * 0.8}
               appearance={isWrong ? "wrong" : "unlit"}
               fill={isWrong ? COLORS.gray : color}
             />
@@ -79,17 +79,17 @@ const Pad = ({ state, index, size, isEnabled, isWrong, onTap }) => {
               styles.face,
               shapeStyle,
               {
-                backgroundColor: mixColors(color, COLORS.white, 0.3),
-                boxShadow: `0 0 0 ${bevelHeight * 0.6}px ${COLORS.white}, 0 0 ${bevelHeight * 3}px ${bevelHeight}px ${color}`,
+                backgroundColor: mixColors(color, COLORS.white, 0.45),
+                boxShadow: `0 0 0 ${bevelHeight * 0.9}px ${COLORS.white}, 0 0 ${bevelHeight * 3}px ${bevelHeight}px ${color}`,
               },
               lightStyle,
             ]}
           >
             <PadSymbol
               path={symbolPath}
-              size={size * 0.84}
+              size={size * 0.94}
               appearance="lit"
-              fill={COLORS.white}
+              fill={color}
             />
           </Animated.View>
         </Animated.View>

@@ -10,35 +10,29 @@ import PhaseBanner from "./PhaseBanner";
 import SequenceProgress from "./SequenceProgress";
 import FloatingLabels from "../../components/FloatingLabels";
 import Panel from "../../components/Panel";
-import { COLORS } from "../../constants/colors";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useGameLoop } from "../../engine/useGameLoop";
-import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
+import { useSizeClass } from "../../hooks/useSizeClass";
 import { formatMessage } from "../../i18n";
 
-const CASE_COLOR = COLORS.backgroundDark;
+const CASE_COLOR = "#2A2447";
 const PAD_ROWS = [
   [0, 1],
   [2, 3],
 ];
 const LAYOUTS = {
   compact: { aspectRatio: 0.92, headerHeight: 54, controlsHeight: 62 },
-  phone: { aspectRatio: 0.78, headerHeight: 84, controlsHeight: 84 },
+  regular: { aspectRatio: 0.78, headerHeight: 84, controlsHeight: 84 },
   tablet: { aspectRatio: 1, headerHeight: 110, controlsHeight: 120 },
 };
 
 const Playfield = (props) => {
-  const { isCompact, isTablet } = useScreenSize();
   const { shakeStyle, startShake } = useShake();
   const labelsRef = useRef(null);
   const [latestStatus, setLatestStatus] = useState(null);
-  const phoneLayout = isCompact ? LAYOUTS.compact : LAYOUTS.phone;
-  const layout = getPlayfieldLayout(
-    props.size,
-    isTablet ? LAYOUTS.tablet : phoneLayout
-  );
+  const layout = getPlayfieldLayout(props.size, LAYOUTS[useSizeClass()]);
   const { boardWidth, boardHeight } = layout;
 
   const handleEvent = (event) => {

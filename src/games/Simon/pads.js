@@ -5,7 +5,6 @@ export const PADS = [
   {
     name: "clover",
     color: COLORS.green,
-    unlitColor: "#55B383",
     outerCorner: "borderTopLeftRadius",
     symbolPath:
       "M-16-16A17 17 0 1 1 16-16A17 17 0 1 1 16 16A17 17 0 1 1-16 16A17 17 0 1 1-16-16z",
@@ -13,7 +12,6 @@ export const PADS = [
   {
     name: "heart",
     color: COLORS.coral,
-    unlitColor: "#DB6672",
     outerCorner: "borderTopRightRadius",
     symbolPath:
       "M0 34Q-36 12-36-10A18.5 18.5 0 0 1 0-18A18.5 18.5 0 0 1 36-10Q36 12 0 34z",
@@ -21,14 +19,12 @@ export const PADS = [
   {
     name: "star",
     color: COLORS.yellow,
-    unlitColor: "#DDA843",
     outerCorner: "borderBottomLeftRadius",
     symbolPath: "M0-37L13-16L37-10L21 9L23 33L0 24L-23 33L-21 9L-37-10L-13-16z",
   },
   {
     name: "drop",
     color: COLORS.blue,
-    unlitColor: "#6391E0",
     outerCorner: "borderBottomRightRadius",
     symbolPath: "M0-38Q28-12 28 7A28 27 0 0 1-28 7Q-28-12 0-38z",
   },
