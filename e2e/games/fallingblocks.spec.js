@@ -56,7 +56,8 @@ test("Falling Blocks plays from Game Detail until the well is full", async ({
   await app.captureScreen("fallingblocks-start");
   await app.tapButton("Hold");
   await app.advanceTime(FRAME_MS);
-  await expect(app.page.getByLabel(/^Swap with the held/)).toBeDisabled();
+  await expect(app.page.getByLabel(/^In the pocket/)).toBeVisible();
+  await expect(app.getButton("Hold")).toBeDisabled();
 
   const banner = app.getText("All full!");
   while (!(await banner.isVisible())) {

@@ -4,52 +4,62 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import * as rules from "./game";
-import Keypad from "./Keypad";
+import Keypad, { PAD_WIDTH, PADS } from "./Keypad";
 import SideColumn from "./SideColumn";
 import { useWellGesture } from "./useWellGesture";
 import { COLUMN_COUNT, ROW_COUNT } from "./well";
 import WellView from "./WellView";
 import BoardBanner from "../../components/BoardBanner";
 import FloatingLabels from "../../components/FloatingLabels";
+import Panel from "../../components/Panel";
 import { COLORS } from "../../constants/colors";
+import { OUTLINE_WIDTH } from "../../constants/theme";
 import { getPlayfieldLayout } from "../../engine/layout";
 import ParticleLayer from "../../engine/ParticleLayer";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useGameLoop } from "../../engine/useGameLoop";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
 import { formatMessage } from "../../i18n";
 
-const SIDE_COLUMN_CELLS = 2.9;
-const BOARD_CELLS = COLUMN_COUNT + 0.6 + SIDE_COLUMN_CELLS;
+const SIDE_COLUMN_CELLS = 3.4;
+const MARGIN_CELLS = 0.45;
+const BOARD_WIDTH_CELLS = COLUMN_COUNT + SIDE_COLUMN_CELLS + 3 * MARGIN_CELLS;
+const BOARD_HEIGHT_CELLS = ROW_COUNT + 2 * MARGIN_CELLS;
 const LABEL_SPACING = 30;
+const SIDE_PAD_WIDTH = 460;
+const BAR_PAD_WIDTH = 600;
+// The height over the width of the smallest portrait area that fits the cat pad.
+const MIN_CAT_PAD_RATIO = 1.75;
 
-const getKeypadProps = ({ isCompact, isTablet, isLandscape }) => {
-  if (isTablet) {
-    return isLandscape
-      ? { height: 220, isSingleRow: false, iconSize: 40 }
-      : { height: 88, isSingleRow: true, iconSize: 42 };
+const getKeypadProps = ({ width, height }) => {
+  if (width > height) {
+    return { pad: PADS.cat, scale: SIDE_PAD_WIDTH / PAD_WIDTH };
   }
-  return isCompact
-    ? { height: 54, isSingleRow: true, iconSize: 28 }
-    : { height: 148, isSingleRow: false, iconSize: 32 };
+  if (width >= BAR_PAD_WIDTH) {
+    return { pad: PADS.bar, scale: BAR_PAD_WIDTH / PAD_WIDTH };
+  }
+  return {
+    pad: height / width >= MIN_CAT_PAD_RATIO ? PADS.cat : PADS.row,
+    scale: width / PAD_WIDTH,
+  };
 };
 
 const Playfield = (props) => {
-  const keypadProps = getKeypadProps(useScreenSize());
+  const keypadProps = getKeypadProps(props.size);
   const { shakeStyle, startShake } = useShake();
   const labelsRef = useRef(null);
   const [announcement, setAnnouncement] = useState(null);
-  const [preview, setPreview] = useState(null);
+  const [latestPreview, setLatestPreview] = useState(null);
   const [lineCount, setLineCount] = useState(null);
   const [isOver, setIsOver] = useState(false);
   useAnnouncement(announcement);
   const layout = getPlayfieldLayout(props.size, {
-    aspectRatio: BOARD_CELLS / ROW_COUNT,
-    controlsHeight: keypadProps.height,
+    aspectRatio: BOARD_WIDTH_CELLS / BOARD_HEIGHT_CELLS,
+    controlsHeight: keypadProps.pad.height * keypadProps.scale,
+    sidePanelWidth: SIDE_PAD_WIDTH,
   });
-  const cellSize = layout.boardHeight / ROW_COUNT;
+  const cellSize = layout.boardHeight / BOARD_HEIGHT_CELLS;
   const wellWidth = cellSize * COLUMN_COUNT;
 
   const showLabel = (y, color, key, values) => {
@@ -68,7 +78,7 @@ const Playfield = (props) => {
 
   const handleEvent = (event) => {
     if (event.type === "preview") {
-      setPreview(event.preview);
+      setLatestPreview(event.preview);
     } else if (event.type === "clear") {
       setLineCount(event.lineCount);
       showClear(event);
@@ -90,13 +100,25 @@ const Playfield = (props) => {
     () => ({ sendCommand, setControl }),
     [sendCommand, setControl]
   );
+  const initialPreview = useMemo(
+    () => rules.getPreview(initialState),
+    [initialState]
+  );
+  const preview = latestPreview ?? initialPreview;
 
   return (
     <PlayfieldLayout
       layout={layout}
-      controls={<Keypad controller={controller} {...keypadProps} />}
+      controls={
+        <Keypad
+          controller={controller}
+          canHold={preview.canHold}
+          {...keypadProps}
+        />
+      }
     >
-      <View style={styles.board}>
+      <Panel color={COLORS.purple} style={styles.cabinet} />
+      <View style={[styles.board, { margin: cellSize * MARGIN_CELLS }]}>
         <View style={{ width: wellWidth }}>
           <GestureDetector gesture={gesture}>
             <Animated.View
@@ -116,10 +138,10 @@ const Playfield = (props) => {
           )}
         </View>
         <SideColumn
-          preview={preview ?? rules.getPreview(initialState)}
+          preview={preview}
           lineCount={lineCount ?? initialState.lineCount}
           level={initialState.level}
-          controller={controller}
+          isOver={isOver}
           width={cellSize * SIDE_COLUMN_CELLS}
         />
       </View>
@@ -128,6 +150,7 @@ const Playfield = (props) => {
 };
 
 const styles = StyleSheet.create({
+  cabinet: { inset: -OUTLINE_WIDTH, position: "absolute" },
   board: { flex: 1, flexDirection: "row", justifyContent: "space-between" },
   well: { flex: 1 },
 });

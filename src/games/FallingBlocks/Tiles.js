@@ -1,13 +1,18 @@
 import { memo } from "react";
 import Animated, {
   useAnimatedProps,
-  useAnimatedReaction,
-  useSharedValue,
+  useDerivedValue,
 } from "react-native-reanimated";
 import Svg, { G, Path } from "react-native-svg";
 
 import { TILE_COLORS } from "./effects";
-import { getTilePaths, listPreviewCells } from "./tilePaths";
+import {
+  getCollapseLag,
+  getTilePaths,
+  listFallingCells,
+  listPreviewCells,
+  listStackCells,
+} from "./tilePaths";
 import Drawing from "../../components/Drawing";
 import { COLORS } from "../../constants/colors";
 
@@ -29,24 +34,37 @@ const AnimatedLayer = ({ paths, name, ...pathProps }) => (
   />
 );
 
-/** An SVG group of `listCells(state)`, rebuilt only when `getKey(state)` changes. */
-export const AnimatedTiles = ({ state, getKey, listCells }) => {
-  const paths = useSharedValue(() => getTilePaths([]));
-  useAnimatedReaction(
-    () => getKey(state.get()),
-    (key, previousKey) => {
-      if (key !== previousKey) {
-        paths.set(getTilePaths(listCells(state.get())));
-      }
-    }
+const AnimatedTiles = ({ paths }) => (
+  <G stroke={COLORS.outline} strokeWidth={STROKE_WIDTH} strokeLinecap="round">
+    {LAYERS.map(([name, pathProps]) => (
+      <AnimatedLayer key={name} paths={paths} name={name} {...pathProps} />
+    ))}
+  </G>
+);
+
+// The paths below are derived values, not the result of a reaction: Reanimated
+// orders only derived values before their readers, within the same frame.
+
+/** The rules replace `rows` and `clearedRowIndexes` on change, so identity detects it. */
+export const StackTiles = ({ state }) => {
+  const rows = useDerivedValue(() => state.get().rows);
+  const clearedRowIndexes = useDerivedValue(
+    () => state.get().effects.clearedRowIndexes
   );
-  return (
-    <G stroke={COLORS.outline} strokeWidth={STROKE_WIDTH} strokeLinecap="round">
-      {LAYERS.map(([name, pathProps]) => (
-        <AnimatedLayer key={name} paths={paths} name={name} {...pathProps} />
-      ))}
-    </G>
+  const lag = useDerivedValue(() => getCollapseLag(state.get().effects));
+  const paths = useDerivedValue(() =>
+    getTilePaths(listStackCells(rows.get(), clearedRowIndexes.get(), lag.get()))
   );
+  return <AnimatedTiles paths={paths} />;
+};
+
+export const FallingTiles = ({ state }) => {
+  const type = useDerivedValue(() => state.get().piece?.type ?? "");
+  const rotation = useDerivedValue(() => state.get().piece?.rotation ?? 0);
+  const paths = useDerivedValue(() =>
+    getTilePaths(listFallingCells(type.get(), rotation.get()))
+  );
+  return <AnimatedTiles paths={paths} />;
 };
 
 export const PiecePreview = memo(function PiecePreview({ type, width }) {
@@ -54,8 +72,9 @@ export const PiecePreview = memo(function PiecePreview({ type, width }) {
   const layers = LAYERS.filter(
     ([name]) => name === type || !TILE_COLORS[name]
   ).map(([name, pathProps]) => ({ d: paths[name], ...pathProps }));
+  const viewBox = type === "I" ? "-42 -21 84 42" : "-32 -21 64 42";
   return (
-    <Svg width={width} height={width / 2} viewBox="-42 -21 84 42">
+    <Svg width={width} height={width * 0.56} viewBox={viewBox}>
       <Drawing layers={layers} strokeWidth={STROKE_WIDTH} />
     </Svg>
   );

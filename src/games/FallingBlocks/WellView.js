@@ -9,50 +9,29 @@ import Animated, {
 import Svg, { Path } from "react-native-svg";
 
 import { CLEAR_STEPS, TRAIL_STEPS } from "./effects";
-import {
-  getFallingKey,
-  getGuidePath,
-  getStackKey,
-  listFallingCells,
-  listStackCells,
-  TILE_UNITS,
-} from "./tilePaths";
-import { AnimatedTiles } from "./Tiles";
-import { COLUMN_COUNT, getBoxSize, ROW_COUNT } from "./well";
-import Panel from "../../components/Panel";
+import Scenery, { SKY_COLORS } from "./Scenery";
+import { getGuidePath, WELL_VIEW_BOX } from "./tilePaths";
+import { FallingTiles, StackTiles } from "./Tiles";
+import { getBoxSize } from "./well";
+import Deferred from "../../components/Deferred";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { listIndexes } from "../../engine/grid";
-import { useTheme } from "../../hooks/useTheme";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const WIDTH = COLUMN_COUNT * TILE_UNITS;
-const HEIGHT = ROW_COUNT * TILE_UNITS;
-const VIEW_BOX = `0 0 ${WIDTH} ${HEIGHT}`;
 const MAX_CLEARED_ROWS = 4;
 // A cleared row shrinks away during this first part of the effect.
 const FLASH_RATIO = 0.65;
 
-const STRIPES_PATH = listIndexes(COLUMN_COUNT / 2)
-  .map((index) => `M${2 * index * TILE_UNITS} 0v${HEIGHT}h${TILE_UNITS}V0z`)
-  .join("");
-const DOTS_PATH = listIndexes(ROW_COUNT - 1)
-  .map(
-    (row) =>
-      `M0 ${(row + 1) * TILE_UNITS}` +
-      `m${TILE_UNITS - 0.1} 0h.1`.repeat(COLUMN_COUNT - 1)
-  )
-  .join("");
-
-const LandingGuide = ({ state, color }) => {
+const LandingGuide = ({ state }) => {
   const path = useDerivedValue(() => getGuidePath(state.get()));
   return (
     <AnimatedPath
       animatedProps={useAnimatedProps(() => ({ d: path.get() }))}
       fill={COLORS.white}
-      fillOpacity={0.25}
-      stroke={color}
+      fillOpacity={0.16}
+      stroke={COLORS.white}
       strokeWidth={1.3}
       strokeDasharray={[3, 2.6]}
       strokeLinecap="round"
@@ -75,18 +54,14 @@ const FallingPiece = ({ state, cellSize }) => {
       transform: [
         { translateX: (piece.x + offset + x * lagRatio) * cellSize },
         { translateY: (piece.y + offset + y * lagRatio) * cellSize },
-        { rotate: `${rotation * lagRatio * 90}deg` },
+        { rotate: `${Math.round(rotation * lagRatio * 90)}deg` },
       ],
     };
   });
   return (
     <Animated.View style={[styles.sprite, style]}>
       <Svg width={size} height={size} viewBox="-40 -40 80 80">
-        <AnimatedTiles
-          state={state}
-          getKey={getFallingKey}
-          listCells={listFallingCells}
-        />
+        <FallingTiles state={state} />
       </Svg>
     </Animated.View>
   );
@@ -136,69 +111,49 @@ const RowFlash = ({ state, index, cellSize }) => {
   return <Animated.View style={[styles.flash, { height: cellSize }, style]} />;
 };
 
+const WellLayer = ({ children }) => (
+  <Svg width="100%" height="100%" viewBox={WELL_VIEW_BOX} style={styles.sprite}>
+    {children}
+  </Svg>
+);
+
 const WellView = ({ state, cellSize }) => {
-  const theme = useTheme();
   const hasTrail = !useReducedMotion();
   return (
-    <Panel color={theme.getTint(COLORS.purple)} style={styles.panel}>
+    <View style={styles.frame}>
       <View style={styles.clip}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={VIEW_BOX}
-          style={styles.sprite}
-        >
-          <Path
-            d={STRIPES_PATH}
-            fill={COLORS.white}
-            fillOpacity={theme.isDark ? 0.05 : 0.3}
-          />
-          <Path
-            d={DOTS_PATH}
-            stroke={COLORS.purple}
-            strokeOpacity={theme.isDark ? 0.4 : 1}
-            strokeWidth={1.8}
-            strokeLinecap="round"
-          />
-        </Svg>
-        {hasTrail && <DropTrail state={state} cellSize={cellSize} />}
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={VIEW_BOX}
-          style={styles.sprite}
-        >
-          <AnimatedTiles
-            state={state}
-            getKey={getStackKey}
-            listCells={listStackCells}
-          />
-        </Svg>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={VIEW_BOX}
-          style={styles.sprite}
-        >
-          <LandingGuide state={state} color={theme.textSecondary} />
-        </Svg>
+        <Scenery />
+        <Deferred defersMount>
+          {hasTrail && <DropTrail state={state} cellSize={cellSize} />}
+        </Deferred>
+        <WellLayer>
+          <StackTiles state={state} />
+        </WellLayer>
+        <WellLayer>
+          <LandingGuide state={state} />
+        </WellLayer>
         <FallingPiece state={state} cellSize={cellSize} />
-        {listIndexes(MAX_CLEARED_ROWS).map((index) => (
-          <RowFlash
-            key={index}
-            state={state}
-            index={index}
-            cellSize={cellSize}
-          />
-        ))}
+        <Deferred defersMount>
+          {listIndexes(MAX_CLEARED_ROWS).map((index) => (
+            <RowFlash
+              key={index}
+              state={state}
+              index={index}
+              cellSize={cellSize}
+            />
+          ))}
+        </Deferred>
       </View>
-    </Panel>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: {
+  frame: {
+    backgroundColor: SKY_COLORS[0],
+    borderColor: COLORS.outline,
     borderRadius: 10,
+    borderWidth: OUTLINE_WIDTH,
     inset: -OUTLINE_WIDTH,
     pointerEvents: "none",
     position: "absolute",

@@ -47,6 +47,7 @@ export const INITIAL_CONTROLS = { left: false, right: false, down: false };
 
 const LOCK_STEPS = convertMsToSteps(500);
 const MAX_LOCK_RESETS = 15;
+const WARNING_ROW_INDEX = 5;
 const SPAWN_DELAY_STEPS = convertMsToSteps(100);
 const REPEAT_DELAY_STEPS = convertMsToSteps(200);
 const REPEAT_INTERVAL_STEPS = convertMsToSteps(50);
@@ -57,6 +58,8 @@ export const getPreview = (state) => ({
   nextTypes: state.queue.slice(0, PREVIEW_COUNT),
   heldType: state.heldType,
   canHold: state.canHold,
+  hasCleared: state.comboCount > 0,
+  isNearTop: state.rows[WARNING_ROW_INDEX] !== EMPTY_ROW,
 });
 
 const dealType = (state) => {

@@ -2,6 +2,7 @@
 
 import { CLEAR_STEPS } from "./effects";
 import {
+  COLUMN_COUNT,
   getBoxSize,
   getLandedPiece,
   listFilledCells,
@@ -11,9 +12,11 @@ import {
 import { listIndexes } from "../../engine/grid";
 
 /** The side of a tile in SVG units. Every path below is relative to a tile's corner. */
-export const TILE_UNITS = 20;
+const TILE_UNITS = 20;
+export const WELL_VIEW_BOX = `0 0 ${COLUMN_COUNT * TILE_UNITS} ${ROW_COUNT * TILE_UNITS}`;
 
 const BODY = "m5 1h10q4 0 4 4v10q0 4-4 4h-10q-4 0-4-4v-10q0-4 4-4z";
+const BEVEL = "m1 13q0 3 4 3h10q4 0 4-3v2q0 4-4 4h-10q-4 0-4-4z";
 const SHINE = "m4.5 4.3h3.5";
 const FACE = "m6.5 8.5v1.6m7-1.6v1.6m-6 3q2.5 2.4 5 0";
 const GUIDE = "m6 2h8q4 0 4 4v8q0 4-4 4h-8q-4 0-4-4v-8q0-4 4-4z";
@@ -46,6 +49,7 @@ export const getTilePaths = (cells) => {
     const corner = formatCorner(cell);
     paths[cell.type] += corner + BODY;
     paths.shines += corner + SHINE;
+    paths.emblems += corner + BEVEL;
     if (cell.hasFace) {
       paths.faces += corner + FACE;
     } else {
@@ -61,17 +65,14 @@ const listCellsWithFace = (piece) =>
     hasFace: index === FACE_CELL_INDEX,
   }));
 
-/** Lists the cells of the falling piece around its centre of rotation. */
-export const listFallingCells = ({ piece }) => {
-  if (!piece) {
+/** Lists the cells of the falling piece, if any, around its centre of rotation. */
+export const listFallingCells = (type, rotation) => {
+  if (!type) {
     return [];
   }
-  const offset = -getBoxSize(piece.type) / 2;
-  return listCellsWithFace({ ...piece, x: offset, y: offset });
+  const offset = -getBoxSize(type) / 2;
+  return listCellsWithFace({ type, rotation, x: offset, y: offset });
 };
-
-export const getFallingKey = ({ piece }) =>
-  piece ? piece.type + piece.rotation : "";
 
 /** Lists the cells of an unrotated piece, centred on the origin. */
 export const listPreviewCells = (type) =>
@@ -83,18 +84,16 @@ export const listPreviewCells = (type) =>
   });
 
 /** Returns the part of their fall that the rows above a clear have yet to make. */
-const getCollapseLag = ({ clearStepsLeft }) => {
+export const getCollapseLag = ({ clearStepsLeft }) => {
   const remainder = Math.min(1, clearStepsLeft / CLEAR_STEPS / COLLAPSE_RATIO);
   return 1 - (1 - remainder) ** 2;
 };
 
-export const listStackCells = ({ rows, effects }) => {
+export const listStackCells = (rows, clearedRowIndexes, lag) => {
   const cells = listFilledCells(rows);
-  const lag = getCollapseLag(effects);
   if (lag === 0) {
     return cells;
   }
-  const { clearedRowIndexes } = effects;
   const keptRowIndexes = listIndexes(ROW_COUNT).filter(
     (rowIndex) => !clearedRowIndexes.includes(rowIndex)
   );
@@ -104,9 +103,6 @@ export const listStackCells = ({ rows, effects }) => {
   }
   return cells;
 };
-
-export const getStackKey = ({ pieceId, effects }) =>
-  `${pieceId} ${getCollapseLag(effects)}`;
 
 export const getGuidePath = ({ rows, piece }) =>
   piece

@@ -2,7 +2,10 @@ import fc from "fast-check";
 
 import { createRows, selectCommands } from "./autopilot";
 import * as rules from "../../../src/games/FallingBlocks/game";
-import { listStackCells } from "../../../src/games/FallingBlocks/tilePaths";
+import {
+  getCollapseLag,
+  listStackCells,
+} from "../../../src/games/FallingBlocks/tilePaths";
 import {
   canFit,
   createPiece,
@@ -170,7 +173,12 @@ describe("line clears", () => {
 
   test("the remaining rows are drawn where they were until the flash ends", () => {
     const state = dropIntoGap([ROW_WITH_GAP, ".SS.......", ROW_WITH_GAP]);
-    const listRows = () => listStackCells(state).map(({ y }) => y);
+    const listRows = () =>
+      listStackCells(
+        state.rows,
+        state.effects.clearedRowIndexes,
+        getCollapseLag(state.effects)
+      ).map(({ y }) => y);
     expect(listRows()).toEqual([14, 16, 16, 16]);
     runMs(state, 400);
     expect(listRows()).toEqual([16, 17, 17, 17]);

@@ -7,7 +7,7 @@ export default {
   help: [
     "Drag to move a piece and tap to turn it, or use the buttons.",
     "Flick down to drop it onto the dotted outline.",
-    "Swipe up or tap Hold to keep a piece for later.",
+    "Swipe up or tap Hold to keep a piece in the cat's pocket.",
     "Clear several rows at once, or with piece after piece, for a bonus.",
   ],
   startPrompt: "Drag to move,\ntap to turn",
@@ -15,7 +15,8 @@ export default {
   rotate: "Turn",
   drop: "Drop",
   hold: "Hold",
-  swapLabel: "Swap with the held %{piece}",
+  heldLabel: "In the pocket: %{piece}",
+  emptyPocketLabel: "The pocket is empty",
   next: "Next",
   nextLabel: "Next: %{pieces}",
   pieces: {
@@ -28,7 +29,7 @@ export default {
     L: "L piece",
   },
   rows: "Rows",
-  speed: "Speed",
+  speed: "Speed %{speed}",
   goalProgress: "%{lineCount}/%{goal}",
   goalLabel: "%{lineCount} of %{goal} rows, speed %{speed}",
   goalDoneLabel: "%{lineCount} rows, level complete, speed %{speed}",
