@@ -5,13 +5,16 @@ import Animated, {
   useReducedMotion,
 } from "react-native-reanimated";
 
+import Deferred from "../../components/Deferred";
 import { COLORS } from "../../constants/colors";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { listIndexes } from "../grid";
 import { PARTICLE_COUNT } from "../particles";
 
 const PARTICLE_SIZE = 11;
+const TABLET_MAGNIFICATION = 1.8;
 
-const Particle = ({ state, index, scale }) => {
+const Particle = ({ state, index, scale, magnification }) => {
   // Reanimated skips the update when every value is identical, as in an idle particle.
   const style = useAnimatedStyle(() => {
     const { x, y, life, color } = state.get().particlePool.particles[index];
@@ -24,8 +27,8 @@ const Particle = ({ state, index, scale }) => {
       transform: [
         { translateX: x * scale },
         { translateY: y * scale },
-        { scale: 0.3 + life },
-        { rotate: `${life * 3}rad` },
+        { scale: (0.3 + life) * magnification },
+        { rotate: `${Math.round(life * 170)}deg` },
       ],
     };
   });
@@ -33,14 +36,24 @@ const Particle = ({ state, index, scale }) => {
 };
 
 /** Draws `state.particlePool` over its parent, at `scale` points a game unit. */
-const ParticleLayer = ({ state, scale }) =>
-  useReducedMotion() ? null : (
+const ParticleLayer = ({ state, scale }) => {
+  const magnification = useScreenSize().isTablet ? TABLET_MAGNIFICATION : 1;
+  return useReducedMotion() ? null : (
     <View style={styles.layer}>
-      {listIndexes(PARTICLE_COUNT).map((index) => (
-        <Particle key={index} state={state} index={index} scale={scale} />
-      ))}
+      <Deferred defersMount>
+        {listIndexes(PARTICLE_COUNT).map((index) => (
+          <Particle
+            key={index}
+            state={state}
+            index={index}
+            scale={scale}
+            magnification={magnification}
+          />
+        ))}
+      </Deferred>
     </View>
   );
+};
 
 const styles = StyleSheet.create({
   layer: { inset: 0, pointerEvents: "none", position: "absolute" },

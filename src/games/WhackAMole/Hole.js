@@ -46,7 +46,7 @@ const Hole = ({ state, metrics, holeIndex, kind, isHit, onTap }) => {
           column: column + 1,
         }),
       })}
-      onActivate={() => onTap({ holeIndex, x, y })}
+      onActivate={() => onTap({ x, y })}
       style={[
         styles.hole,
         {

@@ -9,6 +9,7 @@ import { COLORS } from "../../constants/colors";
 import { convertMsToSteps } from "../../engine/timestep";
 
 const SWING_STEPS = convertMsToSteps(320);
+const SIZE_UNITS = 90;
 const REBOUND_DEGREES = 40;
 
 const LAYERS = [
@@ -22,7 +23,8 @@ const LAYERS = [
 ];
 
 /** Rebounds from the last tap, pivoting on the end of its handle. */
-const Mallet = ({ state, size }) => {
+const Mallet = ({ state, scale }) => {
+  const size = SIZE_UNITS * scale;
   const style = useAnimatedStyle(() => {
     const { lastTap, stepCount } = state.get();
     const progress = lastTap ? (stepCount - lastTap.step) / SWING_STEPS : 1;
@@ -32,8 +34,8 @@ const Mallet = ({ state, size }) => {
     return {
       opacity: Math.min(1, 4 * (1 - progress)),
       transform: [
-        { translateX: lastTap.x + size * 0.27 },
-        { translateY: lastTap.y - size * 0.85 },
+        { translateX: lastTap.x * scale + size * 0.27 },
+        { translateY: lastTap.y * scale - size * 0.85 },
         { rotate: `${REBOUND_DEGREES * progress ** 2 - 8}deg` },
         { translateX: -size / 2 },
       ],

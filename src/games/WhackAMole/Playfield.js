@@ -5,7 +5,12 @@ import Animated from "react-native-reanimated";
 
 import * as rules from "./game";
 import { GardenBack, GardenFront } from "./Garden";
-import { findNearestHole, getGardenMetrics, getHoleCenter } from "./geometry";
+import {
+  findNearestHole,
+  getGardenMetrics,
+  getHoleCenter,
+  HOLE_UNITS,
+} from "./geometry";
 import Hole from "./Hole";
 import Mallet from "./Mallet";
 import RoundMeters from "./RoundMeters";
@@ -49,6 +54,7 @@ const Playfield = (props) => {
     () => getGardenMetrics(layout.boardWidth, layout.boardHeight),
     [layout.boardWidth, layout.boardHeight]
   );
+  const scale = metrics.holeSize / HOLE_UNITS;
 
   const showLabel = (holeIndex, text, color) => {
     const { x, y } = getHoleCenter(metrics, holeIndex);
@@ -83,15 +89,15 @@ const Playfield = (props) => {
     (hole, holeIndex) => holeEvents[holeIndex] ?? hole
   );
 
-  const gesture = useTouchGesture({
-    onTouchDown: useCallback(
-      ({ x, y }) => {
-        "worklet";
-        sendCommand({ holeIndex: findNearestHole(metrics, { x, y }), x, y });
-      },
-      [metrics, sendCommand]
-    ),
-  });
+  const sendTap = useCallback(
+    ({ x, y }) => {
+      "worklet";
+      const holeIndex = findNearestHole(metrics, { x, y });
+      sendCommand({ holeIndex, x: x / scale, y: y / scale });
+    },
+    [metrics, scale, sendCommand]
+  );
+  const gesture = useTouchGesture({ onTouchDown: sendTap });
 
   return (
     <PlayfieldLayout
@@ -117,12 +123,12 @@ const Playfield = (props) => {
                 holeIndex={holeIndex}
                 kind={kind}
                 isHit={isHit}
-                onTap={sendCommand}
+                onTap={sendTap}
               />
             ))}
             <GardenFront metrics={metrics} />
-            <ParticleLayer state={state} scale={1} />
-            <Mallet state={state} size={metrics.holeSize * 0.9} />
+            <ParticleLayer state={state} scale={scale} />
+            <Mallet state={state} scale={scale} />
           </Animated.View>
         </View>
       </GestureDetector>

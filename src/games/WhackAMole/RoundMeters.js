@@ -11,7 +11,7 @@ import {
 } from "./game";
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
@@ -27,7 +27,7 @@ const Meter = ({ label, icon, value, isValueAnimated, height, children }) => (
     style={[styles.meter, { height, borderRadius: height / 2 }]}
   >
     <Icon name={icon} size={height * 0.52} color={useTheme().text} />
-    <PopIn key={isValueAnimated ? value : "static"} fromScale={1.5}>
+    <PopOnChange value={isValueAnimated && value} fromScale={1.5}>
       <Text
         variant="display"
         size={height * 0.46}
@@ -36,7 +36,7 @@ const Meter = ({ label, icon, value, isValueAnimated, height, children }) => (
       >
         {value}
       </Text>
-    </PopIn>
+    </PopOnChange>
     <View style={[styles.gauge, { height: height * 0.34 }]}>{children}</View>
   </Panel>
 );

@@ -167,7 +167,7 @@ const hitOccupant = (state, { holeIndex, x, y }) => {
     y,
     color: isFriend ? COLORS.coral : COLORS.yellow,
     count: hole.kind === "golden" ? 12 : 6,
-    speed: 340,
+    speed: 300,
   });
 };
 
@@ -201,7 +201,10 @@ const reportSecond = (state) => {
   }
 };
 
-/** Each of `input.commands` is a tap, `{ holeIndex, x, y }`; the point only positions effects. */
+/**
+ * Each of `input.commands` is a tap, `{ holeIndex, x, y }`. The point, in
+ * hundredths of a hole, only positions effects.
+ */
 export const advanceState = (state, input) => {
   state.stepCount += 1;
   advanceParticles(state.particlePool);
