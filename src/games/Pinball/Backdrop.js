@@ -79,9 +79,7 @@ const Backdrop = () => {
       <G {...PEN}>
         <Scenery />
         {LAMPS.map((lamp, index) => (
-          <G key={index} transform={`translate(${lamp.position})`}>
-            <LampFace lamp={lamp} />
-          </G>
+          <LampFace key={index} lamp={lamp} position={lamp.position} />
         ))}
         <Path d={INLANE_PATH} stroke={COLORS.teal} />
         <Path d={OUTLANE_PATH} stroke={COLORS.coral} />

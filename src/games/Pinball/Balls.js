@@ -1,4 +1,4 @@
-import { Fragment, memo } from "react";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -7,11 +7,13 @@ import { Ball } from "./drawings";
 import { CAPTURE_STEPS, MAX_BALLS_IN_PLAY } from "./scoring";
 import { Drawing } from "./Sprite";
 import { BALL_RADIUS } from "./table";
+import Deferred from "../../components/Deferred";
 import { COLORS } from "../../constants/colors";
 import BallTrail from "../../engine/BallTrail";
 import { listIndexes } from "../../engine/grid";
 
 const DRAWING_RADIUS = BALL_RADIUS + 1;
+const BALL_INDEXES = listIndexes(MAX_BALLS_IN_PLAY);
 
 const getBall = (state, ballIndex) => {
   "worklet";
@@ -44,20 +46,36 @@ const MovingBall = ({ state, ballIndex, scale }) => {
   );
 };
 
-const Balls = ({ state, scale }) =>
-  listIndexes(MAX_BALLS_IN_PLAY).map((ballIndex) => (
-    <Fragment key={ballIndex}>
-      <BallTrail
-        state={state}
-        getBall={getBall}
-        ballIndex={ballIndex}
-        radius={BALL_RADIUS - 1}
-        scale={scale}
-        color={COLORS.blue}
-      />
-      <MovingBall state={state} ballIndex={ballIndex} scale={scale} />
-    </Fragment>
-  ));
+const Balls = ({ state, scale }) => {
+  const renderTrail = (ballIndex) => (
+    <BallTrail
+      key={ballIndex}
+      state={state}
+      getBall={getBall}
+      ballIndex={ballIndex}
+      radius={BALL_RADIUS - 1}
+      scale={scale}
+      color={COLORS.blue}
+    />
+  );
+  const renderBall = (ballIndex) => (
+    <MovingBall
+      key={ballIndex}
+      state={state}
+      ballIndex={ballIndex}
+      scale={scale}
+    />
+  );
+  return (
+    <>
+      <Deferred defersMount>
+        {BALL_INDEXES.map(renderTrail)}
+        {BALL_INDEXES.slice(1).map(renderBall)}
+      </Deferred>
+      {renderBall(0)}
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   ball: { left: 0, position: "absolute", top: 0 },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle } from "react-native-svg";
 
@@ -5,7 +6,7 @@ import { Ball } from "./drawings";
 import { BALLS_PER_GAME } from "./game";
 import { Drawing } from "./Sprite";
 import Panel from "../../components/Panel";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
@@ -28,7 +29,7 @@ const Display = ({ status, height }) => {
   useAnnouncement(message);
   return (
     <Panel color={COLORS.outline} style={[styles.panel, { height }]}>
-      <PopIn key={message} fromScale={0.8} style={styles.message}>
+      <PopOnChange value={message} style={styles.message}>
         <Text
           variant="display"
           size={Math.round(height * 0.38)}
@@ -38,7 +39,7 @@ const Display = ({ status, height }) => {
         >
           {message}
         </Text>
-      </PopIn>
+      </PopOnChange>
       <View accessible role="img" aria-label={ballLabel} style={styles.balls}>
         {listIndexes(BALLS_PER_GAME).map((index) => (
           <Drawing key={index} radius={6} size={height * 0.38}>
@@ -66,4 +67,4 @@ const styles = StyleSheet.create({
   balls: { flexDirection: "row" },
 });
 
-export default Display;
+export default memo(Display);

@@ -6,8 +6,9 @@ import { formatMessage } from "../../i18n";
 
 export const LAMP_RADIUS = 11;
 
-const LampFace = ({ lamp, isLit = false }) => (
-  <G transform={`rotate(${lamp.degrees ?? 0})`}>
+/** Draws `lamp` centred on `position`. */
+const LampFace = ({ lamp, position = [0, 0], isLit = false }) => (
+  <G transform={`translate(${position}) rotate(${lamp.degrees ?? 0})`}>
     {isLit && !lamp.isNarrow && (
       <Circle r={LAMP_RADIUS} fill={lamp.color} opacity={0.22} stroke="none" />
     )}

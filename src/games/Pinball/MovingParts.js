@@ -25,6 +25,7 @@ import {
   SPINNER,
   TARGETS,
 } from "./table";
+import Deferred from "../../components/Deferred";
 import { COLORS } from "../../constants/colors";
 
 const ROCKET_RADIUS = 17;
@@ -58,7 +59,7 @@ const createSlingshotFlash = ([top, , bottom], index) => {
 };
 
 // The props of each Sprite, from the back to the front.
-const PARTS = [
+const LIGHTS = [
   ...LAMPS.map((lamp) => ({
     position: lamp.position,
     radius: LAMP_RADIUS,
@@ -66,6 +67,16 @@ const PARTS = [
     id: lamp.id,
     children: <LampFace lamp={lamp} isLit />,
   })),
+  ...SLINGSHOTS.map(createSlingshotFlash),
+  ...BUMPERS.map((position, index) => ({
+    position,
+    radius: 20,
+    animation: ANIMATIONS.flash,
+    id: `bumper${index}`,
+    children: <Circle r={20} fill={COLORS.yellow} stroke="none" />,
+  })),
+];
+const PARTS = [
   {
     position: BLACK_HOLE,
     radius: 14,
@@ -78,23 +89,13 @@ const PARTS = [
     animation: ANIMATIONS.spinner,
     children: <Spinner />,
   },
-  ...SLINGSHOTS.map(createSlingshotFlash),
-  ...BUMPERS.flatMap((position, index) => [
-    {
-      position,
-      radius: 20,
-      animation: ANIMATIONS.flash,
-      id: `bumper${index}`,
-      children: <Circle r={20} fill={COLORS.yellow} stroke="none" />,
-    },
-    {
-      position,
-      radius: 14,
-      animation: ANIMATIONS.bumper,
-      id: index,
-      children: <Planet index={index} />,
-    },
-  ]),
+  ...BUMPERS.map((position, index) => ({
+    position,
+    radius: 14,
+    animation: ANIMATIONS.bumper,
+    id: index,
+    children: <Planet index={index} />,
+  })),
   ...TARGETS.map(([start, end], index) => ({
     position: getMidpoint(start, end),
     radius: 10,
@@ -130,9 +131,16 @@ const PARTS = [
   ]),
 ];
 
-const MovingParts = ({ state, scale }) =>
-  PARTS.map((part, index) => (
+const MovingParts = ({ state, scale }) => {
+  const renderSprite = (part, index) => (
     <Sprite key={index} state={state} scale={scale} {...part} />
-  ));
+  );
+  return (
+    <>
+      <Deferred defersMount>{LIGHTS.map(renderSprite)}</Deferred>
+      {PARTS.map(renderSprite)}
+    </>
+  );
+};
 
 export default memo(MovingParts);

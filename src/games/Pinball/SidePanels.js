@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ANIMATIONS } from "./animations";
@@ -102,4 +103,4 @@ const styles = StyleSheet.create({
   awardName: { flex: 1 },
 });
 
-export default SidePanels;
+export default memo(SidePanels);

@@ -1,6 +1,7 @@
-import { Circle, Ellipse, G, Path } from "react-native-svg";
+import { Circle, G, Path } from "react-native-svg";
 
 import { FLIPPER } from "./table";
+import { formatEllipsePair } from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
 
 // Each drawing is in game units, centred on the origin, and inherits PEN.
@@ -121,16 +122,15 @@ export const Flipper = () => (
   </>
 );
 
+const PAW_PATH =
+  "M0-.5q2.5 0 4.3 3.7q.7 3-2.3 2.8q-2-.8-4 0q-3 .2-2.3-2.8Q-2.5-.5 0-.5" +
+  formatEllipsePair(0, -1.2, 5.4, 1.5, 1.9) +
+  formatEllipsePair(0, -4.4, 2, 1.6, 2.1);
+
 export const PawButton = () => (
   <>
     <Circle r={11} fill={COLORS.yellow} />
-    <G fill={COLORS.outline} stroke="none">
-      <Path d="M0-.5q2.5 0 4.3 3.7q.7 3-2.3 2.8q-2-.8-4 0q-3 .2-2.3-2.8Q-2.5-.5 0-.5" />
-      <Ellipse cx={-5.4} cy={-1.2} rx={1.5} ry={1.9} />
-      <Ellipse cx={-2} cy={-4.4} rx={1.6} ry={2.1} />
-      <Ellipse cx={2} cy={-4.4} rx={1.6} ry={2.1} />
-      <Ellipse cx={5.4} cy={-1.2} rx={1.5} ry={1.9} />
-    </G>
+    <Path d={PAW_PATH} fill={COLORS.outline} stroke="none" />
   </>
 );
 

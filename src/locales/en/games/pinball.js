@@ -20,7 +20,7 @@ export default {
   ballNumber: "Ball %{ballNumber} of %{ballCount}",
   multiplier: "×%{multiplier}",
   messages: {
-    launch: "Pull the rocket to launch",
+    launch: "Hold, let go, blast off!",
     weakLaunch: "Hold longer and try again",
     flip: "Tap left or right to flip",
     aimTargets: "Hit the four aliens",
