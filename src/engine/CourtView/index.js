@@ -13,6 +13,7 @@ const CourtView = ({ gesture, label, shakeStyle, onActivate, children }) => (
       role="img"
       aria-label={label}
       accessibilityActions={onActivate && [{ name: "activate" }]}
+      onAccessibilityTap={onActivate}
       onAccessibilityAction={onActivate}
       style={styles.touchArea}
     >

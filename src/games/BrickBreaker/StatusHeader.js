@@ -6,7 +6,7 @@ import { INITIAL_LIFE_COUNT } from "./game";
 import { STAGES } from "./stages";
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
@@ -17,8 +17,8 @@ const Lives = memo(function Lives({ lifeCount, size }) {
   const label = formatMessage("games.brickbreaker.lives", { count: lifeCount });
   useAnnouncement(label);
   return (
-    <PopIn
-      key={lifeCount}
+    <PopOnChange
+      value={lifeCount}
       fromScale={1.4}
       accessible
       role="img"
@@ -30,7 +30,7 @@ const Lives = memo(function Lives({ lifeCount, size }) {
           <Icon name="heart" size={size} />
         </View>
       ))}
-    </PopIn>
+    </PopOnChange>
   );
 });
 
@@ -56,7 +56,7 @@ const Combo = ({ comboCount, fontSize }) => {
   const multiplier = getMultiplier(comboCount);
   const isMultiplied = multiplier > 1;
   return (
-    <PopIn key={multiplier} fromScale={isMultiplied ? 1.5 : 1}>
+    <PopOnChange value={multiplier} fromScale={isMultiplied ? 1.5 : 1}>
       <View
         accessible
         style={[styles.combo, isMultiplied && styles.multipliedCombo]}
@@ -68,7 +68,7 @@ const Combo = ({ comboCount, fontSize }) => {
           )}
         </Text>
       </View>
-    </PopIn>
+    </PopOnChange>
   );
 };
 

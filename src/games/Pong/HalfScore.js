@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { WINNING_POINTS } from "./court";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
@@ -16,11 +16,11 @@ const HalfScore = ({ name, points, scale, isInverted }) => {
   const isMatchPoint = points === WINNING_POINTS - 1;
   return (
     <View style={[styles.half, isInverted && styles.inverted]}>
-      <PopIn key={points} fromScale={points === 0 ? 1 : 1.8}>
+      <PopOnChange value={points} fromScale={1.8}>
         <Text variant="display" size={scale * 19} color={color}>
           {points}
         </Text>
-      </PopIn>
+      </PopOnChange>
       <Text variant="heading" size={scale * 4.8} color={color}>
         {isMatchPoint ? formatMessage("games.pong.matchPoint", { name }) : name}
       </Text>

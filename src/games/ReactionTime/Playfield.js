@@ -1,13 +1,13 @@
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
-import { scheduleOnUI } from "react-native-worklets";
 
 import { getAppearance } from "./appearance";
 import * as rules from "./game";
 import RoundTracker from "./RoundTracker";
 import Stage from "./Stage";
+import Deferred from "../../components/Deferred";
 import BoardOverlay from "../../engine/BoardOverlay";
 import { useGameLoop } from "../../engine/useGameLoop";
 import { useTouchGesture } from "../../engine/useTouchGesture";
@@ -82,7 +82,11 @@ const Playfield = (props) => {
     props,
     handleEvent
   );
-  const status = latestStatus ?? rules.getStatus(initialState);
+  const initialStatus = useMemo(
+    () => rules.getStatus(initialState),
+    [initialState]
+  );
+  const status = latestStatus ?? initialStatus;
   // A long announcement during the wait would delay that of the signal.
   useAnnouncement(
     status.phase === "waiting"
@@ -102,7 +106,6 @@ const Playfield = (props) => {
 
   const trackerHeight = getTrackerHeight(screenSize, isDuel);
   const sideHeight = isDuel ? (height - GAP) / 2 : height;
-  const stageSize = { width, height: sideHeight - trackerHeight - GAP };
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} testID="playfield" style={styles.playfield}>
@@ -116,14 +119,17 @@ const Playfield = (props) => {
                 state={state}
                 status={status}
                 playerIndex={playerIndex}
-                size={stageSize}
-                onActivate={() => scheduleOnUI(sendTap, playerIndex)}
+                width={width}
+                height={sideHeight - trackerHeight - GAP}
+                onTap={sendTap}
               />
-              <RoundTracker
-                status={status}
-                playerIndex={playerIndex}
-                height={trackerHeight}
-              />
+              <Deferred>
+                <RoundTracker
+                  status={status}
+                  playerIndex={playerIndex}
+                  height={trackerHeight}
+                />
+              </Deferred>
             </View>
           ))}
         </View>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -168,4 +169,4 @@ const styles = StyleSheet.create({
   star: { position: "absolute", right: -6, top: -8 },
 });
 
-export default RoundTracker;
+export default memo(RoundTracker);

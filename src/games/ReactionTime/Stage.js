@@ -1,11 +1,14 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
+import { scheduleOnUI } from "react-native-worklets";
 
 import { getAppearance } from "./appearance";
 import Emblem, { formatPolarPoint } from "./Emblem";
+import Deferred from "../../components/Deferred";
 import Panel from "../../components/Panel";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
@@ -37,17 +40,19 @@ const RAY_PATH = listIndexes(180 / RAY_DEGREES)
   })
   .join("");
 
-const Pattern = ({ path, opacity }) => (
-  <Svg
-    width="100%"
-    height="100%"
-    viewBox="-100 -100 200 200"
-    preserveAspectRatio="xMidYMid slice"
-    style={StyleSheet.absoluteFill}
-  >
-    <Path d={path} fill={COLORS.white} fillOpacity={opacity} />
-  </Svg>
-);
+const Pattern = memo(function Pattern({ path, opacity }) {
+  return (
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="-100 -100 200 200"
+      preserveAspectRatio="xMidYMid slice"
+      style={StyleSheet.absoluteFill}
+    >
+      <Path d={path} fill={COLORS.white} fillOpacity={opacity} />
+    </Svg>
+  );
+});
 
 const Message = ({ size, appearance, textColor }) => {
   const { emblem, title, caption, expression, reactionMs } = appearance;
@@ -117,8 +122,9 @@ const Signal = ({ state, playerIndex, size }) => {
   );
 };
 
-/** The panel of `size` that one player watches and taps. */
-const Stage = ({ state, status, playerIndex, size, onActivate }) => {
+/** The panel that one player watches and taps. A screen reader calls the worklet `onTap`. */
+const Stage = ({ state, status, playerIndex, width, height, onTap }) => {
+  const size = { width, height };
   const theme = useTheme();
   const appearance = getAppearance(status, playerIndex);
   return (
@@ -126,16 +132,18 @@ const Stage = ({ state, status, playerIndex, size, onActivate }) => {
       accessible
       role="button"
       accessibilityActions={[{ name: "activate" }]}
-      onAccessibilityAction={onActivate}
+      onAccessibilityAction={() => scheduleOnUI(onTap, playerIndex)}
       color={theme.getTint(appearance.color)}
       style={[styles.stage, size]}
     >
       <Pattern path={PAW_PATH} opacity={theme.isDark ? 0.06 : 0.4} />
-      <PopIn key={status.phase} fromScale={0.85} style={styles.filling}>
+      <PopOnChange value={status.phase} fromScale={0.85} style={styles.filling}>
         <Message size={size} appearance={appearance} />
-      </PopIn>
+      </PopOnChange>
       {status.phase === "waiting" && (
-        <Signal state={state} playerIndex={playerIndex} size={size} />
+        <Deferred defersMount>
+          <Signal state={state} playerIndex={playerIndex} size={size} />
+        </Deferred>
       )}
     </Panel>
   );
@@ -150,4 +158,4 @@ const styles = StyleSheet.create({
   texts: { gap: 2, paddingHorizontal: 6 },
 });
 
-export default Stage;
+export default memo(Stage);
