@@ -82,6 +82,40 @@ test("three undos after a relaunch restore the starting grid", async ({
   expect(await readCellLabels(app)).toEqual(initialLabels);
 });
 
+test("a digit chosen first fills each empty cell tapped until it is released", async ({
+  app,
+}) => {
+  await continuePuzzle(app, "sudoku", PUZZLE, OPTIONS);
+  const [first, second, third] = listEmptyCells(PUZZLE)
+    .filter((cell) => PUZZLE.solution[cell] === 5)
+    .map((cell) => getCell(app, PUZZLE, cell));
+  await getKey(app, 5).tap();
+  await first.tap();
+  await second.tap();
+  await app.advanceTime(1000);
+  await app.captureScreen("sudoku-digit-first");
+  await getKey(app, 5).tap();
+  await third.tap();
+  await expect(first).toHaveAccessibleName(/, 5$/);
+  await expect(second).toHaveAccessibleName(/, 5$/);
+  await expect(third).toHaveAccessibleName(/, empty$/);
+});
+
+test("every control is at least 44 pt on the smallest phone", async ({
+  app,
+}) => {
+  await app.setDevice("small");
+  await continuePuzzle(app, "sudoku", PUZZLE, OPTIONS);
+  const sides = await app.playfield
+    .getByRole("button")
+    .or(getNotesSwitch(app))
+    .evaluateAll((keys) =>
+      keys.map((key) => Math.min(key.offsetWidth, key.offsetHeight))
+    );
+  expect(sides).toHaveLength(13);
+  expect(Math.min(...sides)).toBeGreaterThanOrEqual(44);
+});
+
 test("hints lead from an elimination to a digit", async ({ app }) => {
   const { G } = followHints(PUZZLE).find(
     ({ hint }, index, positions) =>

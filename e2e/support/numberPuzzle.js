@@ -1,4 +1,5 @@
 // Drives Cat Numbers and Sudoku through the labels of their cells and keys.
+import { expect } from "./fixtures";
 import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { getColumn, getRow } from "../../src/engine/grid";
@@ -30,6 +31,7 @@ export const listEmptyCells = ({ cells, givens }) =>
 /** Taps the star of a level 1 prompt, and then the key that the mascot names. */
 export const followPrompt = async (app) => {
   await app.playfield.getByLabel("marked by the hint").tap();
+  await expect(getCoachMessage(app)).not.toContainText("Tap the star");
   const [value] = (await getCoachMessage(app).textContent()).match(/\d/);
   await getKey(app, value).tap();
 };

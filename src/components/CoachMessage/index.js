@@ -1,16 +1,18 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { usePulse } from "../../hooks/usePulse";
 import { useSizeClass } from "../../hooks/useSizeClass";
 import { useTheme } from "../../hooks/useTheme";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../CatFace";
-import PopIn from "../PopIn";
 import Text from "../Text";
 
 const BORDER_WIDTH = 2.5;
+const PULSE_SCALE = 0.94;
 // Each size fits three lines, which is about 110 characters.
 const SIZES = {
   compact: { height: 54, faceSize: 36, fontSize: 13, lineHeight: 15 },
@@ -23,24 +25,43 @@ const useCoachSize = () => SIZES[useSizeClass()];
 /** Returns the height of CoachMessage on this screen, for `headerHeight`. */
 export const useCoachMessageHeight = () => useCoachSize().height;
 
-/**
- * The mascot says `message`, one sentence, and each change is announced. Without
- * a message it draws nothing. `isHighlighted` tints the card, for a hint.
- */
-const CoachMessage = ({ message, expression, isHighlighted = false }) => {
+const Face = memo(function Face({ expression, size }) {
+  return (
+    <Svg width={size} height={size} viewBox={CAT_FACE_VIEW_BOX}>
+      <CatFace expression={expression} />
+    </Svg>
+  );
+});
+
+const Tail = memo(function Tail({ color }) {
+  return (
+    <Svg width={12} height={18} style={styles.tail}>
+      <Path d="M12 2H9L2 9l7 7h3z" fill={color} />
+      <Path
+        d="M8.75 2L2 9l6.75 7"
+        fill="none"
+        stroke={COLORS.outline}
+        strokeWidth={BORDER_WIDTH}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+});
+
+const Speech = memo(function Speech({ message, expression, isHighlighted }) {
   const theme = useTheme();
   const { height, faceSize, fontSize, lineHeight } = useCoachSize();
-  useAnnouncement(message);
-  if (!message) {
-    return null;
-  }
+  // A routine message, such as a count, changes without drawing attention.
+  const pulseStyle = usePulse(
+    isHighlighted ? message : expression,
+    PULSE_SCALE
+  );
   const color = isHighlighted ? theme.getTint(COLORS.yellow) : theme.card;
   return (
     <View testID="coach-message" style={styles.row}>
-      <Svg width={faceSize} height={faceSize} viewBox={CAT_FACE_VIEW_BOX}>
-        <CatFace expression={expression} />
-      </Svg>
-      <PopIn key={message} fromScale={0.92} style={styles.bubble}>
+      <Face expression={expression} size={faceSize} />
+      <Animated.View style={[styles.bubble, pulseStyle]}>
         <View
           style={[styles.card, { backgroundColor: color, minHeight: height }]}
         >
@@ -48,20 +69,21 @@ const CoachMessage = ({ message, expression, isHighlighted = false }) => {
             {message}
           </Text>
         </View>
-        <Svg width={12} height={18} style={styles.tail}>
-          <Path d="M12 2H9L2 9l7 7h3z" fill={color} />
-          <Path
-            d="M8.75 2L2 9l6.75 7"
-            fill="none"
-            stroke={COLORS.outline}
-            strokeWidth={BORDER_WIDTH}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
-      </PopIn>
+        <Tail color={color} />
+      </Animated.View>
     </View>
   );
+});
+
+/**
+ * The mascot says `message`, one sentence, and each change is announced. Without
+ * a message it draws nothing. `isHighlighted` tints the card, for a hint.
+ * A change is deferred, so that it never delays the move that caused it.
+ */
+const CoachMessage = (props) => {
+  const deferredProps = useDeferredValue(props);
+  useAnnouncement(deferredProps.message);
+  return deferredProps.message ? <Speech {...deferredProps} /> : null;
 };
 
 const styles = StyleSheet.create({

@@ -3,12 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
+import { useTouchDownProps } from "../../hooks/useTouchDownProps";
 import { formatMessage } from "../../i18n";
-import Icon from "../Icon";
 import Key from "../Key";
-import Text from "../Text";
-
-const MIN_CAPTIONED_KEY_WIDTH = 50;
+import ToolKey from "../ToolKey";
 
 const NumberKey = memo(function NumberKey({
   KeyFace,
@@ -18,22 +16,23 @@ const NumberKey = memo(function NumberKey({
   width,
   height,
   isNotesMode,
-  isSuggested,
+  isHighlighted,
   isDisabled,
   onSelect,
 }) {
   const theme = useTheme();
+  const touchDownProps = useTouchDownProps(() => onSelect(value));
   const restingColor = isNotesMode ? COLORS.purple : COLORS.white;
   return (
     <Key
       label={label}
-      color={isSuggested ? COLORS.yellow : restingColor}
+      color={isHighlighted ? COLORS.yellow : restingColor}
       isDisabled={isDisabled}
-      onPress={() => onSelect(value)}
+      {...touchDownProps}
       style={[
         { width, height },
         isNotesMode && styles.notesKey,
-        isSuggested && {
+        isHighlighted && {
           boxShadow: `0 0 0 2.5px ${theme.text}`,
           transform: [{ translateY: -3 }],
         },
@@ -47,18 +46,19 @@ const NumberKey = memo(function NumberKey({
 export const getNumberPadHeight = ({ rowCount, keyHeight, gap }) =>
   rowCount * (keyHeight + gap) - gap;
 
+export const getKeyWidth = (width, columnCount, gap) =>
+  Math.floor((width + gap) / columnCount - gap);
+
 /**
- * One key for each of `keys` (`{ value, label, remainingCount, isSuggested,
+ * One key for each of `keys` (`{ value, label, remainingCount, isHighlighted,
  * isDisabled }`), drawn by `KeyFace`, and then Erase. `metrics` is
- * `{ rowCount, keyHeight, gap }`.
+ * `{ columnCount, rowCount, keyHeight, gap }`.
  */
 const NumberPad = ({ keys, width, metrics, onErase, ...keyProps }) => {
-  const { rowCount, keyHeight, gap } = metrics;
-  const columnCount = Math.ceil((keys.length + 1) / rowCount);
-  const keyWidth = Math.floor((width + gap) / columnCount - gap);
-  const eraseLabel = formatMessage("puzzles.erase");
+  const { columnCount, keyHeight, gap } = metrics;
+  const keyWidth = getKeyWidth(width, columnCount, gap);
   return (
-    <View style={[styles.pad, { gap }]}>
+    <View style={[styles.pad, { width, gap }]}>
       {keys.map((key) => (
         <NumberKey
           key={key.value}
@@ -68,23 +68,14 @@ const NumberPad = ({ keys, width, metrics, onErase, ...keyProps }) => {
           height={keyHeight}
         />
       ))}
-      <Key
-        label={eraseLabel}
+      <ToolKey
+        icon="eraser"
+        caption={formatMessage("puzzles.erase")}
         color={COLORS.coral}
+        width={keyWidth}
+        height={keyHeight}
         onPress={onErase}
-        style={{ width: keyWidth, height: keyHeight }}
-      >
-        <Icon name="eraser" size={Math.min(keyWidth - 8, keyHeight * 0.42)} />
-        {keyWidth >= MIN_CAPTIONED_KEY_WIDTH && (
-          <Text
-            variant="heading"
-            size={keyWidth * 0.23}
-            color={COLORS.textPrimary}
-          >
-            {eraseLabel}
-          </Text>
-        )}
-      </Key>
+      />
     </View>
   );
 };

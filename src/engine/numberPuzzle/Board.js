@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Cell from "./Cell";
@@ -35,11 +35,19 @@ const getRelevantMask = ({ premise, elimination }, cell) =>
 
 const Board = ({ appearance, puzzle, metrics, play }) => {
   const { Backdrop, Underlay, Piece, Overlay, maxValue } = appearance;
-  const { G, selectedCell, hint, completion } = play;
+  const { G, selectedCell, lockedValue, hint } = play;
   const theme = useTheme();
+  // Decoration renders after the opening frame and after the move.
+  const hasOverlay = useDeferredValue(Boolean(Overlay), false);
+  const completion = useDeferredValue(play.completion);
+  // Only hints and their eliminations use the candidates.
+  const hasCandidates = Boolean(hint) || G.eliminations.some(Boolean);
   const candidates = useMemo(
-    () => getCandidates(puzzle, G.values),
-    [puzzle, G.values]
+    () =>
+      hasCandidates
+        ? getCandidates(puzzle, G.values)
+        : puzzle.cells.map(() => 0),
+    [hasCandidates, puzzle, G.values]
   );
   const statuses = useMemo(
     () =>
@@ -94,8 +102,8 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
         style={{ width: metrics.size, height: metrics.size }}
       >
         <Backdrop puzzle={puzzle} metrics={metrics} />
-        {Underlay && !hint && selectedCell !== null && (
-          <Underlay {...{ puzzle, metrics, G, selectedCell }} />
+        {Underlay && !hint && (
+          <Underlay {...{ puzzle, metrics, G, selectedCell, lockedValue }} />
         )}
         {selectedCell !== null && (
           <SelectionRing
@@ -105,7 +113,7 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
           />
         )}
         {puzzle.cells.map(renderCell)}
-        {Overlay && (
+        {hasOverlay && (
           <Overlay {...{ puzzle, metrics, statuses }} values={G.values} />
         )}
         {hint && (

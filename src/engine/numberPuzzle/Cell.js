@@ -1,14 +1,17 @@
 import { memo, useState } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
 
-import { getCellOrigin } from "./geometry";
 import { listValues } from "./masks";
 import Notes from "./Notes";
-import PopIn from "../../components/PopIn";
+import GestureCell from "../../components/GestureCell";
+import { usePulse } from "../../hooks/usePulse";
 import { formatMessage } from "../../i18n";
+import { getCellFrame } from "../cellGeometry";
 import { getColumn, getRow } from "../grid";
 
-const STATUS_POP_SCALE = 1.35;
+const PULSE_SCALE = 1.4;
+
+const claimTouch = () => true;
 
 const formatMask = (key, mask) =>
   mask !== 0 && formatMessage(key, { values: listValues(mask).join(" ") });
@@ -32,49 +35,49 @@ const getCellLabel = (props) => {
     .join(", ");
 };
 
-/** `status` is "normal", "conflict" or "complete". A piece pops when it or its status changes. */
+const Pulse = ({ trigger, children }) => (
+  <Animated.View style={usePulse(trigger, PULSE_SCALE, null)}>
+    {children}
+  </Animated.View>
+);
+
+/**
+ * `status` is "normal", "conflict" or "complete". A piece pulses when it or its status
+ * changes. The cell responds at touch-down, and is cheaper to mount than a Pressable.
+ */
 const Cell = (props) => {
   const { Piece, metrics, cell, value, isGiven, status, maxValue } = props;
   const { noteMask, hintMask, crossedMask, isSelected, onSelect } = props;
-  const { cellSize } = metrics;
-  // A null `fromScale` keeps the animation hooks out of a cell that has not changed.
-  const [shown, setShown] = useState({ value, status, fromScale: null });
-  if (shown.value !== value || shown.status !== status) {
-    const fromScale = shown.value === value ? STATUS_POP_SCALE : 0.4;
-    setShown({ value, status, fromScale });
+  const { grid, cellSize } = metrics;
+  const pieceState = `${value}-${status}`;
+  // Null after the first change: a cell that has not changed mounts no animation hooks.
+  const [initialState, setInitialState] = useState(pieceState);
+  if (initialState !== null && initialState !== pieceState) {
+    setInitialState(null);
   }
 
   const renderPiece = () => {
     const piece = <Piece {...{ value, isGiven, status }} size={cellSize} />;
-    return shown.fromScale === null ? (
-      piece
-    ) : (
-      <PopIn key={`${value}-${status}`} fromScale={shown.fromScale}>
-        {piece}
-      </PopIn>
-    );
+    return initialState ? piece : <Pulse trigger={pieceState}>{piece}</Pulse>;
   };
+  const selectCell = () => onSelect(cell);
 
   return (
-    <Pressable
+    <GestureCell
       role="radio"
       aria-checked={isSelected}
-      aria-label={getCellLabel(props)}
-      onPress={() => onSelect(cell)}
-      style={[
-        styles.cell,
-        getCellOrigin(metrics, cell),
-        { width: cellSize, height: cellSize },
-      ]}
+      label={getCellLabel(props)}
+      onActivate={selectCell}
+      onStartShouldSetResponder={claimTouch}
+      onResponderGrant={selectCell}
+      style={getCellFrame(grid, cell, cellSize)}
     >
       {value !== 0 && renderPiece()}
       {(noteMask | hintMask | crossedMask) !== 0 && (
         <Notes {...{ cellSize, maxValue, noteMask, hintMask, crossedMask }} />
       )}
-    </Pressable>
+    </GestureCell>
   );
 };
-
-const styles = StyleSheet.create({ cell: { position: "absolute" } });
 
 export default memo(Cell);

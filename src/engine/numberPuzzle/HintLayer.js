@@ -2,9 +2,10 @@ import { memo } from "react";
 import { G, Path } from "react-native-svg";
 
 import BoardLayer from "./BoardLayer";
-import { getCellCenter, getOutlinePath, getStarPath } from "./geometry";
+import { getOutlinePath, getStarPath } from "./geometry";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
+import { getCellCenter } from "../cellGeometry";
 
 // More dashed cells than this would hide the pattern of an elimination.
 const MAX_DASHED_CELL_COUNT = 4;
@@ -58,21 +59,24 @@ const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
           fillOpacity={0.55}
         />
       )}
-      {renderHighlight(
-        getOutlinePath(metrics, unitCells, highlightInset, radius)
+      {unitCells.length > 0 &&
+        renderHighlight(
+          getOutlinePath(metrics, unitCells, highlightInset, radius)
+        )}
+      {dashedCells.length > 0 && (
+        <Path
+          d={getCellsPath(dashedCells, lineWidth)}
+          fill="none"
+          stroke={theme.text}
+          strokeWidth={lineWidth * 0.8}
+          strokeDasharray={[lineWidth * 2, lineWidth * 1.6]}
+        />
       )}
-      <Path
-        d={getCellsPath(dashedCells, lineWidth)}
-        fill="none"
-        stroke={theme.text}
-        strokeWidth={lineWidth * 0.8}
-        strokeDasharray={[lineWidth * 2, lineWidth * 1.6]}
-      />
       {!hasStar && renderHighlight(getCellsPath(patternCells, highlightInset))}
       {hasStar && (
         <Path
           d={getStarPath(
-            getCellCenter(metrics, hint.targetCell),
+            getCellCenter(metrics.grid, hint.targetCell, cellSize),
             5,
             cellSize * 0.3,
             cellSize * 0.16

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getNoteSlot } from "./geometry";
@@ -71,4 +72,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Notes;
+export default memo(Notes);

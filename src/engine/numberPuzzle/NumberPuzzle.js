@@ -4,50 +4,32 @@ import Animated from "react-native-reanimated";
 
 import Board, { getBoardMetrics } from "./Board";
 import { getCoachProps } from "./coach";
-import { getCellCenter } from "./geometry";
-import Toolbar from "./Toolbar";
+import Controls, { getControlsHeight, HintKey } from "./Controls";
 import { useNumberPuzzle } from "./useNumberPuzzle";
 import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
 import FloatingLabels from "../../components/FloatingLabels";
-import NumberPad, { getNumberPadHeight } from "../../components/NumberPad";
 import { COLORS } from "../../constants/colors";
+import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
+import { useSizeClass } from "../../hooks/useSizeClass";
 import { formatMessage } from "../../i18n";
-import { listIndexes } from "../grid";
+import { getCellCenter } from "../cellGeometry";
 import { getPlayfieldLayout } from "../layout";
 import PlayfieldLayout from "../PlayfieldLayout";
 
-const TOOLBARS = {
-  compact: { height: 44, size: "small", gap: 10 },
-  regular: { height: 52, size: "small", gap: 14 },
-  tablet: { height: 60, size: "medium", gap: 18 },
-  landscape: { height: 60, size: "medium", gap: 22 },
-};
+// HintKey narrows the coach message, which then needs a fourth line.
+const EXTRA_LINE_HEIGHT = 12;
 // Keeps a floating label inside the board.
 const LABEL_MARGIN = 60;
-
-const getSizeClass = ({ isTablet, isLandscape, isCompact }) => {
-  if (isTablet) {
-    return isLandscape ? "landscape" : "tablet";
-  }
-  return isCompact ? "compact" : "regular";
-};
-
-const getHintAction = ({ hint, isHintRequested }) => {
-  if (!isHintRequested || hint.elimination) {
-    return null;
-  }
-  return hint.placement ? "fill" : "fix";
-};
 
 /**
  * The playfield of a number puzzle. `appearance` is a constant with:
  *   gameId, maxValue, completionFeedback
- *   padMetrics                            NumberPad's `metrics` by size class
+ *   controlMetrics                        Controls' `metrics` by size class, or `landscape`
  *   Backdrop, Piece, KeyFace              components
  *   Underlay, Overlay                     optional layers under and over the pieces
  *   getBoardColor(theme)
@@ -62,14 +44,18 @@ const NumberPuzzle = ({ createPuzzle, appearance, playfieldProps }) => {
   const { shakeStyle, startShake } = useShake();
   const labelsRef = useRef(null);
 
-  const sizeClass = getSizeClass(useScreenSize());
-  const padMetrics = appearance.padMetrics[sizeClass];
-  const toolbar = TOOLBARS[sizeClass];
+  const sizeClass = useSizeClass();
+  const { isLandscape } = useScreenSize();
+  const controlMetrics =
+    appearance.controlMetrics[
+      sizeClass === "tablet" && isLandscape ? "landscape" : sizeClass
+    ];
+  const isHintInHeader = !controlMetrics.toolbarHeight;
+  const coachHeight = useCoachMessageHeight();
   const layout = getPlayfieldLayout(playfieldProps.size, {
     aspectRatio: 1,
-    headerHeight: useCoachMessageHeight(),
-    controlsHeight:
-      getNumberPadHeight(padMetrics) + toolbar.gap + toolbar.height,
+    headerHeight: coachHeight + (isHintInHeader ? EXTRA_LINE_HEIGHT : 0),
+    controlsHeight: getControlsHeight(controlMetrics),
   });
   const metrics = useMemo(
     () => getBoardMetrics(puzzle.grid, layout.boardWidth),
@@ -77,7 +63,7 @@ const NumberPuzzle = ({ createPuzzle, appearance, playfieldProps }) => {
   );
 
   const showLabel = (cell, text, color) => {
-    const { x, y } = getCellCenter(metrics, cell);
+    const { x, y } = getCellCenter(puzzle.grid, cell, metrics.cellSize);
     const maxX = metrics.size - LABEL_MARGIN;
     labelsRef.current.showLabel({
       x: metrics.inset + Math.min(Math.max(x, LABEL_MARGIN), maxX),
@@ -97,46 +83,27 @@ const NumberPuzzle = ({ createPuzzle, appearance, playfieldProps }) => {
     },
   });
 
-  const placement = play.hint?.placement;
-  const keys = listIndexes(appearance.maxValue).map((index) => ({
-    value: index + 1,
-    isSuggested:
-      placement?.cell === play.selectedCell && placement.value === index + 1,
-    ...appearance.getKeyState(puzzle, play, index + 1),
-  }));
-
-  const controls = (
-    <View style={{ gap: toolbar.gap }}>
-      <NumberPad
-        keys={keys}
-        KeyFace={appearance.KeyFace}
-        width={layout.controlsWidth}
-        metrics={padMetrics}
-        isNotesMode={play.isNotesMode}
-        onSelect={play.enterValue}
-        onErase={play.eraseSelectedCell}
-      />
-      <Toolbar
-        height={toolbar.height}
-        size={toolbar.size}
-        canUndo={play.canUndo}
-        isNotesMode={play.isNotesMode}
-        hintAction={getHintAction(play)}
-        onUndo={play.undoMove}
-        onToggleNotesMode={play.toggleNotesMode}
-        onRequestHint={play.requestHint}
-        onApplyHint={play.applyHint}
-      />
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.filling}>
+        <CoachMessage {...getCoachProps(appearance, puzzle, play)} />
+      </View>
+      {isHintInHeader && (
+        <HintKey play={play} width={MIN_TARGET_SIZE} height={coachHeight} />
+      )}
     </View>
+  );
+  const controls = (
+    <Controls
+      {...{ appearance, puzzle, play }}
+      metrics={controlMetrics}
+      width={layout.controlsWidth}
+    />
   );
 
   return (
-    <PlayfieldLayout
-      layout={layout}
-      header={<CoachMessage {...getCoachProps(appearance, puzzle, play)} />}
-      controls={controls}
-    >
-      <Animated.View style={[styles.board, shakeStyle]}>
+    <PlayfieldLayout {...{ layout, header, controls }}>
+      <Animated.View style={[styles.filling, shakeStyle]}>
         <Board {...{ appearance, puzzle, metrics, play }} />
       </Animated.View>
       <FloatingLabels ref={labelsRef} />
@@ -144,6 +111,9 @@ const NumberPuzzle = ({ createPuzzle, appearance, playfieldProps }) => {
   );
 };
 
-const styles = StyleSheet.create({ board: { flex: 1 } });
+const styles = StyleSheet.create({
+  header: { alignItems: "center", flexDirection: "row", gap: 4 },
+  filling: { flex: 1 },
+});
 
 export default NumberPuzzle;

@@ -57,6 +57,12 @@ export const getCoachProps = ({ gameId, getIdleMessage }, puzzle, play) => {
   if (conflict) {
     return { message: conflict, expression: "surprised" };
   }
+  if (play.lockedValue !== null) {
+    const key = play.isNotesMode ? "lockedNotePrompt" : "lockedValuePrompt";
+    return {
+      message: formatMessage(`puzzles.${key}`, { value: play.lockedValue }),
+    };
+  }
   if (play.isNotesMode) {
     return { message: formatMessage("puzzles.notesPrompt") };
   }

@@ -54,5 +54,7 @@ export const isUnitComplete = (constraints, values, unit) =>
   unit.cells.every((cell) => values[cell] !== 0) &&
   !unit.cells.some((cell) => hasConflict(constraints, values, cell));
 
-export const countEmptyCells = (values) =>
-  values.filter((value) => value === 0).length;
+export const countCells = (values, value) =>
+  values.filter((cellValue) => cellValue === value).length;
+
+export const countEmptyCells = (values) => countCells(values, 0);

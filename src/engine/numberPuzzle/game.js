@@ -10,7 +10,7 @@ import { getValueMask } from "./masks";
 const UNDO_LIMIT = 50;
 const RESULT_DELAY_MS = 1800;
 
-const isEditable = (puzzle, cell) => puzzle.givens[cell] === 0;
+export const isEditable = (puzzle, cell) => puzzle.givens[cell] === 0;
 
 const canHoldValue = (puzzle, cell, value) =>
   isEditable(puzzle, cell) &&

@@ -15,14 +15,6 @@ export const getCellOrigin = ({ grid, cellSize }, cell) => ({
   top: getRow(grid, cell) * cellSize,
 });
 
-export const getCellCenter = (metrics, cell) => {
-  const { left, top } = getCellOrigin(metrics, cell);
-  return { x: left + metrics.cellSize / 2, y: top + metrics.cellSize / 2 };
-};
-
-export const getCirclePath = ({ x, y }, radius) =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
-
 /** Returns the path of a star with `pointCount` points, the first pointing up. */
 export const getStarPath = ({ x, y }, pointCount, outerRadius, innerRadius) => {
   const points = Array.from({ length: 2 * pointCount }, (_, index) => {

@@ -1,11 +1,17 @@
 import { useMemo, useState } from "react";
 
-import { countEmptyCells, hasConflict, isUnitComplete } from "./constraints";
+import {
+  countCells,
+  countEmptyCells,
+  hasConflict,
+  isUnitComplete,
+} from "./constraints";
 import {
   canEraseCell,
   canPlaceValue,
   canToggleNote,
   createPuzzleGame,
+  isEditable,
 } from "./game";
 import { findHint } from "./hints";
 import { HINT_PENALTY_MS } from "../../constants/games";
@@ -22,6 +28,9 @@ const useAction = (isActive, action) =>
  * The selection, notes mode, hints and moves of one play of `puzzle`. It calls
  * `onRefuse()` for input that changes nothing, `onPenalty(cell)` for a hint, and
  * `onComplete(cell, units)` when a value completes units. Actions keep their identity.
+ *
+ * A value entered while no editable cell is selected becomes `lockedValue`, which
+ * each tap on an empty cell then enters.
  */
 export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
   const { G, ctx, moves, undo, canUndo, getState } = useTurnBasedGame(
@@ -30,6 +39,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
   );
   const playFeedback = useFeedback();
   const [selectedCell, setSelectedCell] = useState(null);
+  const [lockedValue, setLockedValue] = useState(null);
   const [isNotesMode, setIsNotesMode] = useState(false);
   const [requestedHint, setRequestedHint] = useState(null);
   const [completion, setCompletion] = useState(null);
@@ -46,6 +56,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     () => (hasTutorialHint ? findHint(puzzle, { values, eliminations }) : null),
     [hasTutorialHint, puzzle, values, eliminations]
   );
+  const hint = requestedHint ?? tutorialHint;
 
   const refuseInput = () => {
     playFeedback("invalid");
@@ -58,6 +69,11 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
       isUnitComplete(puzzle, next.G.values, unit)
     );
     setRequestedHint(null);
+    if (
+      countCells(next.G.values, value) === countCells(puzzle.solution, value)
+    ) {
+      setLockedValue(null);
+    }
     if (units.length > 0) {
       const cells = next.ctx.gameover
         ? puzzle.cells
@@ -66,6 +82,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     }
     if (next.ctx.gameover) {
       setSelectedCell(null);
+      setLockedValue(null);
     } else if (units.length > 0) {
       callbacks.onComplete(cell, units);
     } else {
@@ -84,24 +101,39 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     setRequestedHint(null);
   };
 
-  const selectCell = useAction(isActive, (cell) => {
-    playFeedback("key");
-    setSelectedCell(cell);
-  });
-
-  const enterValue = useAction(isActive, (value) => {
-    const canEnter = isNotesMode ? canToggleNote : canPlaceValue;
-    if (!canEnter(puzzle, getState().G, selectedCell, value)) {
+  const writeValue = (cell, value) => {
+    const canWrite = isNotesMode ? canToggleNote : canPlaceValue;
+    if (!canWrite(puzzle, getState().G, cell, value)) {
       refuseInput();
     } else if (isNotesMode) {
-      moves.toggleNote(selectedCell, value);
+      moves.toggleNote(cell, value);
       playFeedback("key");
       // A hint covers the notes of its own cells.
-      if (requestedHint?.patternCells.includes(selectedCell)) {
+      if (requestedHint?.patternCells.includes(cell)) {
         setRequestedHint(null);
       }
     } else {
-      placeValue(selectedCell, value);
+      placeValue(cell, value);
+    }
+  };
+
+  const selectCell = useAction(isActive, (cell) => {
+    setSelectedCell(cell);
+    if (lockedValue !== null && !hint && getState().G.values[cell] === 0) {
+      writeValue(cell, lockedValue);
+    } else {
+      playFeedback("key");
+      setLockedValue(null);
+    }
+  });
+
+  const enterValue = useAction(isActive, (value) => {
+    if (hint || (lockedValue === null && isEditable(puzzle, selectedCell))) {
+      writeValue(selectedCell, value);
+    } else {
+      playFeedback("key");
+      setLockedValue(value === lockedValue ? null : value);
+      setSelectedCell(null);
     }
   });
 
@@ -110,29 +142,38 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
   const undoMove = useAction(isActive, () => {
     const previousG = getState().G;
     const next = undo();
-    const changedCell = puzzle.cells.find(
-      (cell) => next && next.G.values[cell] !== previousG.values[cell]
-    );
+    if (!next) {
+      return;
+    }
+    const findChangedCell = (field) =>
+      puzzle.cells.find(
+        (cell) => next.G[field][cell] !== previousG[field][cell]
+      );
+    const changedCell = findChangedCell("values") ?? findChangedCell("notes");
+    playFeedback("undo");
     setSelectedCell(changedCell ?? selectedCell);
     setRequestedHint(null);
   });
 
-  const toggleNotesMode = useAction(isActive, () =>
-    setIsNotesMode(!isNotesMode)
-  );
+  const toggleNotesMode = useAction(isActive, () => {
+    playFeedback("tap");
+    setIsNotesMode(!isNotesMode);
+  });
 
   const requestHint = useAction(isActive, () => {
-    const hint = findHint(puzzle, getState().G);
+    const nextHint = findHint(puzzle, getState().G);
+    playFeedback("hint");
     playfieldProps.onTimePenalty(HINT_PENALTY_MS);
     // Recording the elimination lets the next hint continue from it.
-    if (hint.elimination) {
-      moves.eliminateCandidates(hint.elimination);
+    if (nextHint.elimination) {
+      moves.eliminateCandidates(nextHint.elimination);
     } else {
       setIsNotesMode(false);
     }
-    setRequestedHint(hint);
-    setSelectedCell(hint.targetCell);
-    callbacks.onPenalty(hint.patternCells[0]);
+    setRequestedHint(nextHint);
+    setLockedValue(null);
+    setSelectedCell(nextHint.targetCell);
+    callbacks.onPenalty(nextHint.patternCells[0]);
   });
 
   const applyHint = useAction(isActive, () => {
@@ -150,10 +191,11 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     isSolved,
     canUndo,
     selectedCell,
+    lockedValue,
     isNotesMode,
     completion,
     tutorialStep,
-    hint: requestedHint ?? tutorialHint,
+    hint,
     isHintRequested: requestedHint !== null,
     selectCell,
     enterValue,

@@ -7,6 +7,7 @@ import {
   hasConflict,
   isUnitComplete,
 } from "../../engine/numberPuzzle/constraints";
+import { isEditable } from "../../engine/numberPuzzle/game";
 import NumberPuzzle from "../../engine/numberPuzzle/NumberPuzzle";
 import { formatMessage } from "../../i18n";
 
@@ -22,11 +23,35 @@ const APPEARANCE = {
   gameId: "catnumbers",
   maxValue: 5,
   completionFeedback: "meow",
-  padMetrics: {
-    compact: { rowCount: 1, keyHeight: 56, gap: 4 },
-    regular: { rowCount: 1, keyHeight: 88, gap: 6 },
-    tablet: { rowCount: 1, keyHeight: 116, gap: 12 },
-    landscape: { rowCount: 2, keyHeight: 136, gap: 12 },
+  controlMetrics: {
+    compact: {
+      columnCount: 6,
+      rowCount: 1,
+      keyHeight: 56,
+      gap: 4,
+      toolbarHeight: 44,
+    },
+    regular: {
+      columnCount: 6,
+      rowCount: 1,
+      keyHeight: 88,
+      gap: 6,
+      toolbarHeight: 52,
+    },
+    tablet: {
+      columnCount: 6,
+      rowCount: 1,
+      keyHeight: 116,
+      gap: 12,
+      toolbarHeight: 60,
+    },
+    landscape: {
+      columnCount: 3,
+      rowCount: 2,
+      keyHeight: 136,
+      gap: 12,
+      toolbarHeight: 60,
+    },
   },
   Backdrop: Baskets,
   Piece: CatPiece,
@@ -34,13 +59,16 @@ const APPEARANCE = {
   Overlay: Blinks,
   getBoardColor: (theme) => theme.surface,
   getPieceStatus,
-  getKeyState: (puzzle, { selectedCell }, value) => ({
+  getKeyState: (puzzle, { selectedCell, lockedValue }, value) => ({
     label: formatMessage("games.catnumbers.key", { value }),
-    isDisabled: selectedCell !== null && value > puzzle.maxValues[selectedCell],
+    isDisabled:
+      lockedValue === null &&
+      isEditable(puzzle, selectedCell) &&
+      value > puzzle.maxValues[selectedCell],
   }),
   getIdleMessage: (puzzle, selectedCell) =>
     formatMessage(
-      puzzle.givens[selectedCell] === 0
+      isEditable(puzzle, selectedCell)
         ? "games.catnumbers.basketSize"
         : "games.catnumbers.givenSelected",
       { count: puzzle.maxValues[selectedCell] }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -47,4 +48,4 @@ const Digit = ({ value, size, isGiven, status }) => {
 
 const styles = StyleSheet.create({ burst: { position: "absolute" } });
 
-export default Digit;
+export default memo(Digit);

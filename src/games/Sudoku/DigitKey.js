@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Icon from "../../components/Icon";
@@ -57,4 +58,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default DigitKey;
+export default memo(DigitKey);

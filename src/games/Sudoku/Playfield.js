@@ -4,13 +4,12 @@ import DigitKey from "./DigitKey";
 import { createPuzzle } from "./game";
 import Highlights from "./Highlights";
 import { COLORS } from "../../constants/colors";
-import { hasConflict } from "../../engine/numberPuzzle/constraints";
+import { countCells, hasConflict } from "../../engine/numberPuzzle/constraints";
 import NumberPuzzle from "../../engine/numberPuzzle/NumberPuzzle";
 import { formatMessage } from "../../i18n";
 
 const getKeyState = (_, { G }, value) => {
-  const placedCount = G.values.filter((digit) => digit === value).length;
-  const remainingCount = Math.max(0, 9 - placedCount);
+  const remainingCount = Math.max(0, 9 - countCells(G.values, value));
   return {
     label: formatMessage("games.sudoku.key", { value, remainingCount }),
     remainingCount,
@@ -21,11 +20,29 @@ const APPEARANCE = {
   gameId: "sudoku",
   maxValue: 9,
   completionFeedback: "clear",
-  padMetrics: {
-    compact: { rowCount: 1, keyHeight: 48, gap: 2 },
-    regular: { rowCount: 2, keyHeight: 64, gap: 8 },
-    tablet: { rowCount: 1, keyHeight: 84, gap: 6 },
-    landscape: { rowCount: 2, keyHeight: 92, gap: 9 },
+  controlMetrics: {
+    compact: { columnCount: 5, rowCount: 2, keyHeight: 46, gap: 4 },
+    regular: {
+      columnCount: 5,
+      rowCount: 2,
+      keyHeight: 66,
+      gap: 8,
+      toolbarHeight: 52,
+    },
+    tablet: {
+      columnCount: 10,
+      rowCount: 1,
+      keyHeight: 84,
+      gap: 6,
+      toolbarHeight: 60,
+    },
+    landscape: {
+      columnCount: 5,
+      rowCount: 2,
+      keyHeight: 92,
+      gap: 9,
+      toolbarHeight: 60,
+    },
   },
   Backdrop: Boxes,
   Underlay: Highlights,

@@ -8,6 +8,10 @@ export default {
   notes: "Notes",
   board: "Puzzle",
   notesPrompt: "Notes are on. Jot down the numbers that might fit a square.",
+  lockedValuePrompt:
+    "Tap empty squares to fill in %{value}s. Tap the %{value} key again to stop.",
+  lockedNotePrompt:
+    "Tap empty squares to jot down %{value}s. Tap the %{value} key again to stop.",
   tutorialDone: "You've got it! Fill the rest, and tap Hint if you get stuck.",
   repeatedValue: "Oops! Two %{value}s can't share a %{unit}.",
   units: { basket: "basket", box: "box", row: "row", column: "column" },

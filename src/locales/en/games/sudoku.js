@@ -3,7 +3,7 @@ export default {
   rules: ["Fill the grid with 1 to 9.", "No repeats in a row, column or box."],
   help: [
     "Each row, column and box holds 1 to 9, once each.",
-    "The small number on a key says how many are left to place.",
+    "Pick a number first to fill in several. Its key shows how many are left.",
     "Turn on Notes to jot down ideas. They tidy themselves up.",
     "You never need to guess. A hint shows why, and adds 30 seconds.",
   ],
