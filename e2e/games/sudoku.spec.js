@@ -79,7 +79,7 @@ test("three undos after a relaunch restore the starting grid", async ({
     await app.tapButton("Undo");
   }
   await expect(app.getButton("Undo")).toBeDisabled();
-  expect(await readCellLabels(app)).toEqual(initialLabels);
+  await expect.poll(() => readCellLabels(app)).toEqual(initialLabels);
 });
 
 test("a digit chosen first fills each empty cell tapped until it is released", async ({

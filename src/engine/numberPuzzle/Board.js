@@ -49,13 +49,15 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
         : puzzle.cells.map(() => 0),
     [hasCandidates, puzzle, G.values]
   );
-  const statuses = useMemo(
+  const currentStatuses = useMemo(
     () =>
       puzzle.cells.map((cell) =>
         appearance.getPieceStatus(puzzle, G.values, cell)
       ),
     [appearance, puzzle, G.values]
   );
+  // A move first renders its own cell alone; the cells that it affects follow.
+  const statuses = useDeferredValue(currentStatuses);
   const unitLabels = useMemo(
     () => puzzle.cells.map((cell) => appearance.getUnitLabel?.(puzzle, cell)),
     [appearance, puzzle]

@@ -39,7 +39,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
   );
   const playFeedback = useFeedback();
   const [selectedCell, setSelectedCell] = useState(null);
-  const [lockedValue, setLockedValue] = useState(null);
+  const [chosenValue, setChosenValue] = useState(null);
   const [isNotesMode, setIsNotesMode] = useState(false);
   const [requestedHint, setRequestedHint] = useState(null);
   const [completion, setCompletion] = useState(null);
@@ -57,6 +57,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     [hasTutorialHint, puzzle, values, eliminations]
   );
   const hint = requestedHint ?? tutorialHint;
+  const lockedValue = hint ? null : chosenValue;
 
   const refuseInput = () => {
     playFeedback("invalid");
@@ -72,7 +73,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     if (
       countCells(next.G.values, value) === countCells(puzzle.solution, value)
     ) {
-      setLockedValue(null);
+      setChosenValue(null);
     }
     if (units.length > 0) {
       const cells = next.ctx.gameover
@@ -82,7 +83,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     }
     if (next.ctx.gameover) {
       setSelectedCell(null);
-      setLockedValue(null);
+      setChosenValue(null);
     } else if (units.length > 0) {
       callbacks.onComplete(cell, units);
     } else {
@@ -119,11 +120,11 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
 
   const selectCell = useAction(isActive, (cell) => {
     setSelectedCell(cell);
-    if (lockedValue !== null && !hint && getState().G.values[cell] === 0) {
+    if (lockedValue !== null && getState().G.values[cell] === 0) {
       writeValue(cell, lockedValue);
     } else {
       playFeedback("key");
-      setLockedValue(null);
+      setChosenValue(null);
     }
   });
 
@@ -132,7 +133,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
       writeValue(selectedCell, value);
     } else {
       playFeedback("key");
-      setLockedValue(value === lockedValue ? null : value);
+      setChosenValue(value === lockedValue ? null : value);
       setSelectedCell(null);
     }
   });
@@ -171,7 +172,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
       setIsNotesMode(false);
     }
     setRequestedHint(nextHint);
-    setLockedValue(null);
+    setChosenValue(null);
     setSelectedCell(nextHint.targetCell);
     callbacks.onPenalty(nextHint.patternCells[0]);
   });
