@@ -30,6 +30,8 @@ test("Cat Numbers teaches level 1 and plays by touch to Result", async ({
 
   await followPrompt(app);
   await expect(getCoachMessage(app)).toContainText("can't touch");
+  await followPrompt(app);
+  await followPrompt(app);
 
   await finishPuzzle(app, "catnumbers", createPuzzle);
   await expect(getCoachMessage(app)).toHaveText("Every cat has a cosy spot!");

@@ -33,6 +33,8 @@ test("acceptance check 7: completing Sudoku level 1 opens level 2 and not level 
   await app.captureScreen("sudoku-start");
 
   await followPrompt(app);
+  await followPrompt(app);
+  await followPrompt(app);
   await finishPuzzle(app, "sudoku", createPuzzle);
   await app.advanceTime(1000);
   await app.captureScreen("sudoku-end");

@@ -30,19 +30,29 @@ export const listEmptyCells = ({ cells, givens }) =>
 
 /** Taps the star of a level 1 prompt, and then the key that the mascot names. */
 export const followPrompt = async (app) => {
+  await expect(getCoachMessage(app)).toContainText("Tap the star");
   await app.playfield.getByLabel("marked by the hint").tap();
   await expect(getCoachMessage(app)).not.toContainText("Tap the star");
   const [value] = (await getCoachMessage(app).textContent()).match(/\d/);
   await getKey(app, value).tap();
 };
 
-/** Enters the solution in each empty cell of a game that has had its first move. */
+/** Enters the rest of the solution of a game that is past its prompts, one locked value at a time. */
 export const finishPuzzle = async (app, gameId, createPuzzle) => {
   const { options } = await app.readRecord(`savedGame.${gameId}`);
   const puzzle = createPuzzle(options);
   const { values } = await app.readSavedG(gameId);
-  for (const cell of puzzle.cells.filter((index) => values[index] === 0)) {
-    await enterValue(app, puzzle, cell, puzzle.solution[cell]);
+  const emptyCells = puzzle.cells.filter((cell) => values[cell] === 0);
+  await getCell(app, puzzle, puzzle.givens.findIndex(Boolean)).tap();
+  for (const value of new Set(
+    emptyCells.map((cell) => puzzle.solution[cell])
+  )) {
+    await getKey(app, value).tap();
+    for (const cell of emptyCells.filter(
+      (index) => puzzle.solution[index] === value
+    )) {
+      await getCell(app, puzzle, cell).tap();
+    }
   }
 };
 

@@ -70,10 +70,13 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
       isUnitComplete(puzzle, next.G.values, unit)
     );
     setRequestedHint(null);
-    if (
-      countCells(next.G.values, value) === countCells(puzzle.solution, value)
-    ) {
+    const isLastLockedValue =
+      value === lockedValue &&
+      countCells(next.G.values, value) === countCells(puzzle.solution, value);
+    // Without a selection, the next key locks its value instead of overwriting `cell`.
+    if (isLastLockedValue || next.ctx.gameover) {
       setChosenValue(null);
+      setSelectedCell(null);
     }
     if (units.length > 0) {
       const cells = next.ctx.gameover
@@ -82,9 +85,9 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
       setCompletion({ id: (completion?.id ?? 0) + 1, cells });
     }
     if (next.ctx.gameover) {
-      setSelectedCell(null);
-      setChosenValue(null);
-    } else if (units.length > 0) {
+      return;
+    }
+    if (units.length > 0) {
       callbacks.onComplete(cell, units);
     } else {
       const isConflict = hasConflict(puzzle, next.G.values, cell);

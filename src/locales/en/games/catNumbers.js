@@ -7,7 +7,7 @@ export default {
   help: [
     "A basket of 4 squares holds cats 1, 2, 3 and 4, once each.",
     "Cats with the same number can't touch, not even at a corner.",
-    "Turn on Notes to jot down the cats that might fit a square.",
+    "Pick a cat first to place several. Turn on Notes to jot down ideas.",
     "You never need to guess. A hint shows why, and adds 30 seconds.",
   ],
   prompt: "Tap an empty square, then pick a cat for it.",
