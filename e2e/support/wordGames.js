@@ -14,9 +14,7 @@ export const continueWordRun = async (app, gameId, createGame, fields) => {
 
 /** Returns the key of `letter`, whose label gains its state once it is used. */
 export const getLetterKey = (app, letter) =>
-  app.page
-    .getByTestId("keyboard")
-    .getByRole("button", { name: new RegExp(`^${letter}(,|$)`, "i") });
+  app.page.getByRole("button", { name: new RegExp(`^${letter}(,|$)`, "i") });
 
 export const typeLetters = async (app, letters) => {
   for (const letter of letters) {

@@ -17,20 +17,13 @@ const KeyboardKey = ({
   frame,
   state,
   color = LETTER_STATE_COLORS[state] ?? COLORS.white,
-  isPressed,
   getLabel,
   onPress,
 }) => (
   <GestureCell
     label={getLabel(name, state)}
     onActivate={() => onPress(name)}
-    style={[
-      KEY_STYLES.key,
-      styles.key,
-      frame,
-      { backgroundColor: color },
-      isPressed && KEY_STYLES.pressed,
-    ]}
+    style={[KEY_STYLES.key, styles.key, frame, { backgroundColor: color }]}
   >
     {name in ACTION_ICONS ? (
       <Icon name={ACTION_ICONS[name]} size={frame.height * 0.5} />

@@ -1,28 +1,14 @@
-import { useMemo, useState } from "react";
+import { memo, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { findKey, getKeyboardHeight, listKeys } from "./geometry";
 import KeyboardKey from "./KeyboardKey";
-import LetterTile from "../../components/LetterTile";
+import KeyPreview from "./KeyPreview";
 import { COLORS } from "../../constants/colors";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { useTouchGesture } from "../useTouchGesture";
-import { isLetter } from "../wordRun";
-
-/** Shows the pressed letter above the finger that covers its key. */
-const KeyPreview = ({ name, frame: { left, top, width, height } }) => (
-  <View
-    aria-hidden
-    style={[
-      styles.preview,
-      { left: left + (width - height) / 2, top: top - height * 1.1 },
-    ]}
-  >
-    <LetterTile letter={name} color={COLORS.blue} width={height} />
-  </View>
-);
 
 /**
  * The keyboard of the word games. It calls `onKeyPress(name)` when any finger
@@ -45,19 +31,17 @@ const Keyboard = ({
     () => listKeys(width, keyHeight, hasActionKeys),
     [width, keyHeight, hasActionKeys]
   );
-  const [press, setPress] = useState(null);
+  const previewRef = useRef(null);
 
   const pressKey = useStableCallback((touch) => {
     const key = findKey(keys, touch);
     if (key) {
-      setPress({ touchId: touch.id, key });
+      previewRef.current?.showKey(key, touch.id);
       onKeyPress(key.name);
     }
   });
   const releaseKey = useStableCallback((touch) =>
-    setPress((lastPress) =>
-      lastPress?.touchId === touch.id ? null : lastPress
-    )
+    previewRef.current?.hideKey(touch.id)
   );
   const gesture = useTouchGesture(
     useMemo(
@@ -89,28 +73,24 @@ const Keyboard = ({
           frame={frame}
           state={letterStates[name]}
           color={actionColors[name]}
-          isPressed={name === press?.key.name}
           getLabel={getKeyLabel}
           onPress={onKeyPress}
         />
       ))}
-      {press && isLetter(press.key.name) && <KeyPreview {...press.key} />}
+      <KeyPreview ref={previewRef} />
     </View>
   );
 
   // `display: "none"` removes a native view, so the gesture's view is never the hidden one.
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="keyboard" collapsable={false}>
-        {keysElement}
-      </View>
+      <View collapsable={false}>{keysElement}</View>
     </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
   hidden: { display: "none" },
-  preview: { pointerEvents: "none", position: "absolute" },
 });
 
-export default Keyboard;
+export default memo(Keyboard);

@@ -1,18 +1,15 @@
 import { StyleSheet } from "react-native";
-import Animated from "react-native-reanimated";
 
-import Cell from "./Cell";
 import Cursor from "./Cursor";
 import { WORD_LENGTH } from "./dictionary";
 import EmptyCells from "./EmptyCells";
-import { getKnownLetters, MAX_GUESS_COUNT, scoreGuess } from "./game";
-import { getCellOffset, getCellSize } from "./geometry";
+import { getKnownLetters, MAX_GUESS_COUNT } from "./game";
+import { getCellSize } from "./geometry";
+import Row from "./Row";
 import Panel from "../../components/Panel";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
-
-const COLUMN_INDEXES = listIndexes(WORD_LENGTH);
 
 /** `reveal` is the result of `useReveal`. `shakeStyle` moves the row being typed. */
 const Board = ({ G, reveal, isDraftRejected, width, shakeStyle }) => {
@@ -27,46 +24,31 @@ const Board = ({ G, reveal, isDraftRejected, width, shakeStyle }) => {
     G.answer
   );
 
-  const listCellProps = (rowIndex) => {
-    if (rowIndex === draftRowIndex) {
-      return COLUMN_INDEXES.map((columnIndex) => ({
-        letter: G.draft[columnIndex],
-        knownLetter: knownLetters[columnIndex],
-        isRejected: isDraftRejected,
-      }));
-    }
-    const guess = G.guesses[rowIndex];
-    return scoreGuess(guess, G.answer).map((state, columnIndex) => {
-      const letterIndex = rowIndex * WORD_LENGTH + columnIndex;
-      return {
-        letter: guess[columnIndex],
-        state: letterIndex < reveal.letterCount ? state : undefined,
-        isFlipping: letterIndex === reveal.letterCount,
-        isWinning: guess === G.answer && !reveal.isFlipping,
-      };
-    });
-  };
+  const getRowProps = (rowIndex) =>
+    rowIndex === draftRowIndex
+      ? {
+          letters: G.draft,
+          knownLetters,
+          isRejected: isDraftRejected,
+          style: shakeStyle,
+        }
+      : {
+          letters: G.guesses[rowIndex],
+          answer: G.answer,
+          revealedCount: Math.min(
+            reveal.letterCount - rowIndex * WORD_LENGTH,
+            WORD_LENGTH
+          ),
+        };
 
   const renderRow = (rowIndex) => (
-    <Animated.View
+    <Row
       key={rowIndex}
-      style={[
-        styles.row,
-        { height: size, top: getCellOffset(rowIndex) * size },
-        rowIndex === draftRowIndex && shakeStyle,
-      ]}
-    >
-      {listCellProps(rowIndex).map((cellProps, columnIndex) => (
-        <Cell
-          key={columnIndex}
-          {...cellProps}
-          isAnimated={rowIndex >= reveal.guessCount - 1}
-          rowIndex={rowIndex}
-          columnIndex={columnIndex}
-          size={size}
-        />
-      ))}
-    </Animated.View>
+      {...getRowProps(rowIndex)}
+      isAnimated={rowIndex >= reveal.guessCount - 1}
+      rowIndex={rowIndex}
+      size={size}
+    />
   );
 
   return (
@@ -89,7 +71,6 @@ const Board = ({ G, reveal, isDraftRejected, width, shakeStyle }) => {
 
 const styles = StyleSheet.create({
   board: { flex: 1 },
-  row: { left: 0, position: "absolute", right: 0 },
 });
 
 export default Board;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 
 import Board from "./Board";
 import { WORD_LENGTH } from "./dictionary";
@@ -56,6 +56,11 @@ const Playfield = (props) => {
     onScoreChange(revealedScore);
   }, [onScoreChange, revealedScore]);
 
+  const letterStates = useMemo(
+    () => getLetterStates(G.guesses, G.answer, reveal.letterCount),
+    [G.guesses, G.answer, reveal.letterCount]
+  );
+
   const submitGuess = (currentG) => {
     if (getDraftError(currentG)) {
       setRejectedG(currentG);
@@ -96,7 +101,7 @@ const Playfield = (props) => {
       status={getStatus(G, reveal.guessCount, draftError)}
       legend={<Legend fontScale={layout.fontScale} />}
       keyboardProps={{
-        letterStates: getLetterStates(G.guesses, G.answer, reveal.letterCount),
+        letterStates,
         enterColor: isDraftFull && !draftError ? COLORS.yellow : COLORS.blue,
         getKeyLabel,
         onKeyPress: handleKeyPress,

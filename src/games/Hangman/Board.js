@@ -26,8 +26,8 @@ export const getSceneHeight = ({ boardHeight, keyHeight }) =>
 
 const Board = ({ G, layout, shakeStyle, isPaused }) => {
   const theme = useTheme();
-  // The scene is the costliest part, so it follows the key and the word by a frame.
-  const sceneG = useDeferredValue(G);
+  // The scene and the celebration cost the most, so they follow the letters by a frame.
+  const deferredG = useDeferredValue(G);
   const { boardWidth, keyHeight, fontScale } = layout;
   const innerWidth = boardWidth - 2 * OUTLINE_WIDTH;
   const maxCellHeight = keyHeight * MAX_CELL_HEIGHT_RATIO;
@@ -40,7 +40,7 @@ const Board = ({ G, layout, shakeStyle, isPaused }) => {
   return (
     <Panel style={styles.board}>
       <Scene
-        G={sceneG}
+        G={deferredG}
         width={innerWidth}
         height={getSceneHeight(layout)}
         fontScale={fontScale}
@@ -60,7 +60,7 @@ const Board = ({ G, layout, shakeStyle, isPaused }) => {
                 key={index}
                 letter={letter}
                 index={index}
-                isSolved={G.status === "solved"}
+                isSolved={deferredG.status === "solved"}
                 width={cellWidth}
                 height={cellHeight}
               />

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 
 import Board, { getSceneHeight } from "./Board";
 import { createGame, getLetterStates, getWordPoints } from "./game";
@@ -43,7 +43,7 @@ const Playfield = (props) => {
     const next = moves.guessLetter(letter);
     if (next?.G.status === "solved") {
       playFeedback("correct");
-      showPoints(getWordPoints(next.G));
+      startTransition(() => showPoints(getWordPoints(next.G)));
     } else if (next) {
       playFeedback(answer.includes(letter) ? "collect" : "pop");
     }

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -27,6 +27,8 @@ const getExpression = ({ status, answer, guessedLetters }) => {
 
 const Scene = ({ G, width, height, fontScale, isPaused }) => {
   const theme = useTheme();
+  // The scenery is a third of the playfield's nodes, so it mounts after the first frame.
+  const hasScenery = useDeferredValue(true, false);
   const balloonCount = getBalloonCount(G);
   const scale = Math.min(
     width / MIN_SCENE_SIZE.width,
@@ -40,7 +42,7 @@ const Scene = ({ G, width, height, fontScale, isPaused }) => {
       aria-label={getBalloonsLabel(balloonCount)}
       style={[styles.scene, { backgroundColor: skyColor, height }]}
     >
-      <Scenery width={width} height={height} scale={scale} />
+      {hasScenery && <Scenery width={width} height={height} scale={scale} />}
       <FloatingCat
         balloonCount={balloonCount}
         wordNumber={G.wordNumber}

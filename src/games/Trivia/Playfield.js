@@ -49,8 +49,9 @@ const Playfield = (props) => {
   const layout = getQuizLayout(props.size, hasKeypad);
   const { scale, controlsScale } = layout;
   const isAnswered = G.response !== null;
-  // The host and the track follow the answer itself by a frame.
+  // The host, the track and the Next button follow the answer itself by a frame.
   const deferredG = useDeferredValue(G);
+  const canAdvance = deferredG.response !== null;
   // On the keypad, Next replaces Check under the same finger.
   const guardStyle = useDoubleTapGuard(hasKeypad && isAnswered);
   useAnnouncement(formatAnnouncement(G));
@@ -133,14 +134,14 @@ const Playfield = (props) => {
           },
         ]}
       >
-        {isAnswered || hasKeypad ? (
+        {canAdvance || hasKeypad ? (
           <Button
-            label={formatGameMessage(isAnswered ? nextLabelKey : "check")}
-            icon={isAnswered ? "right" : "check"}
+            label={formatGameMessage(canAdvance ? nextLabelKey : "check")}
+            icon={canAdvance ? "right" : "check"}
             color={COLORS.yellow}
             size={controlsScale >= MIN_LARGE_BUTTON_SCALE ? "large" : "medium"}
             feedback={null}
-            onPress={isAnswered ? advanceQuestion : submitTypedText}
+            onPress={canAdvance ? advanceQuestion : submitTypedText}
             style={styles.button}
           />
         ) : (
@@ -158,7 +159,7 @@ const Playfield = (props) => {
       header={
         <ProgressTrack
           results={deferredG.results}
-          isAnswered={deferredG.response !== null}
+          isAnswered={canAdvance}
           size={layout.headerHeight}
         />
       }
