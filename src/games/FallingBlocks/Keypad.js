@@ -1,8 +1,10 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
 
 import CommandKey from "./CommandKey";
+import { useKeypadGesture } from "./useKeypadGesture";
 import Drawing from "../../components/Drawing";
 import {
   createFill,
@@ -84,25 +86,28 @@ export const PADS = {
   },
 };
 
-const Keypad = ({ controller, pad, scale, canHold }) => {
+const Keypad = ({ pad, scale, canHold, sendCommand, setControl }) => {
+  const gesture = useKeypadGesture(pad, scale, sendCommand, setControl);
   const frame = { width: PAD_WIDTH * scale, height: pad.height * scale };
   return (
-    <View style={[styles.keypad, frame]}>
-      <Svg {...frame} viewBox={`0 0 ${PAD_WIDTH} ${pad.height}`}>
-        <Drawing layers={pad.layers} />
-      </Svg>
-      {Object.entries(pad.centers).map(([command, [x, y]]) => (
-        <CommandKey
-          key={command}
-          command={command}
-          controller={controller}
-          isDisabled={command === "hold" && !canHold}
-          size={pad.keySize * scale}
-          x={x * scale}
-          y={y * scale}
-        />
-      ))}
-    </View>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={[styles.keypad, frame]}>
+        <Svg {...frame} viewBox={`0 0 ${PAD_WIDTH} ${pad.height}`}>
+          <Drawing layers={pad.layers} />
+        </Svg>
+        {Object.entries(pad.centers).map(([command, [x, y]]) => (
+          <CommandKey
+            key={command}
+            command={command}
+            onActivate={sendCommand}
+            isDisabled={command === "hold" && !canHold}
+            size={pad.keySize * scale}
+            x={x * scale}
+            y={y * scale}
+          />
+        ))}
+      </View>
+    </GestureDetector>
   );
 };
 

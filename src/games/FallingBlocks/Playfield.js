@@ -10,6 +10,7 @@ import { useWellGesture } from "./useWellGesture";
 import { COLUMN_COUNT, ROW_COUNT } from "./well";
 import WellView from "./WellView";
 import BoardBanner from "../../components/BoardBanner";
+import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
 import Panel from "../../components/Panel";
 import { COLORS } from "../../constants/colors";
@@ -96,10 +97,6 @@ const Playfield = (props) => {
     handleEvent
   );
   const gesture = useWellGesture(state, sendCommand, cellSize);
-  const controller = useMemo(
-    () => ({ sendCommand, setControl }),
-    [sendCommand, setControl]
-  );
   const initialPreview = useMemo(
     () => rules.getPreview(initialState),
     [initialState]
@@ -111,7 +108,8 @@ const Playfield = (props) => {
       layout={layout}
       controls={
         <Keypad
-          controller={controller}
+          sendCommand={sendCommand}
+          setControl={setControl}
           canHold={preview.canHold}
           {...keypadProps}
         />
@@ -137,13 +135,15 @@ const Playfield = (props) => {
             <BoardBanner message={formatMessage("games.fallingblocks.full")} />
           )}
         </View>
-        <SideColumn
-          preview={preview}
-          lineCount={lineCount ?? initialState.lineCount}
-          level={initialState.level}
-          isOver={isOver}
-          width={cellSize * SIDE_COLUMN_CELLS}
-        />
+        <Deferred>
+          <SideColumn
+            preview={preview}
+            lineCount={lineCount ?? initialState.lineCount}
+            level={initialState.level}
+            isOver={isOver}
+            width={cellSize * SIDE_COLUMN_CELLS}
+          />
+        </Deferred>
       </View>
     </PlayfieldLayout>
   );

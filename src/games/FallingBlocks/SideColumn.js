@@ -152,7 +152,7 @@ const Pocket = memo(function Pocket({ heldType, expression, width }) {
 
 const getExpression = ({ isNearTop, hasCleared }, isOver) => {
   if (isOver) {
-    return "dizzy";
+    return "sad";
   }
   if (hasCleared) {
     return "cheering";

@@ -125,13 +125,13 @@ const WellView = ({ state, cellSize }) => {
         <Scenery />
         <Deferred defersMount>
           {hasTrail && <DropTrail state={state} cellSize={cellSize} />}
+          <WellLayer>
+            <StackTiles state={state} />
+          </WellLayer>
+          <WellLayer>
+            <LandingGuide state={state} />
+          </WellLayer>
         </Deferred>
-        <WellLayer>
-          <StackTiles state={state} />
-        </WellLayer>
-        <WellLayer>
-          <LandingGuide state={state} />
-        </WellLayer>
         <FallingPiece state={state} cellSize={cellSize} />
         <Deferred defersMount>
           {listIndexes(MAX_CLEARED_ROWS).map((index) => (
