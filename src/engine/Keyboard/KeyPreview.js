@@ -29,7 +29,7 @@ const KeyPreview = ({ ref }) => {
   return (
     <View aria-hidden style={[styles.shade, frame]}>
       {isLetter(name) && (
-        <View style={{ top: -frame.height * 1.1 }}>
+        <View style={{ top: -frame.height * 1.1, width: frame.height }}>
           <LetterTile letter={name} color={COLORS.blue} width={frame.height} />
         </View>
       )}

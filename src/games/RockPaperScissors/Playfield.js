@@ -121,7 +121,11 @@ const Playfield = (props) => {
     <PlayfieldLayout
       layout={layout}
       header={<Players G={deferredG} isSolo={isSolo} />}
-      controls={<View style={guardStyle}>{controls}</View>}
+      controls={
+        <View collapsable={false} style={guardStyle}>
+          {controls}
+        </View>
+      }
     >
       <Arena
         G={G}

@@ -126,6 +126,7 @@ const Playfield = (props) => {
         />
       )}
       <View
+        collapsable={false}
         style={[
           styles.action,
           guardStyle,
