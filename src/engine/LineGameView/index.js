@@ -19,6 +19,7 @@ import { getPlayfieldLayout } from "../layout";
 import PlayfieldLayout from "../PlayfieldLayout";
 
 const ACTION_GAP = 12;
+const SIDE_PANEL_WIDTH = 420;
 const SIZES = {
   compact: {
     badgeHeight: 50,
@@ -81,6 +82,7 @@ const LineGameView = ({
   const layout = getPlayfieldLayout(size, {
     aspectRatio: viewSize.width / viewSize.height,
     headerHeight: badgeHeight,
+    sidePanelWidth: SIDE_PANEL_WIDTH,
     controlsHeight:
       statusHeight + (renderActions ? ACTION_GAP + actionHeight : 0),
   });

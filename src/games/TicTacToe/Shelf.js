@@ -17,8 +17,18 @@ import { formatMessage } from "../../i18n";
 const TROPHY_WIDTH = 33;
 const TROPHY_HEIGHT = 38;
 const TROPHY_DELAY_MS = 450;
-const CUP_PATH = "M8 3h20v12q0 9-7 11v5h5v7H10v-7h5v-5q-7-2-7-11z";
-const HANDLES_PATH = "M8 7H3q0 10 6 11M28 7h5q0 10-6 11";
+const TROPHY_PITCH = 36;
+
+const formatCup = (index) =>
+  `M${8 + index * TROPHY_PITCH} 3h20v12q0 9-7 11v5h5v7h-16v-7h5v-5q-7-2-7-11z`;
+
+const formatHandles = (index) =>
+  `M${8 + index * TROPHY_PITCH} 7h-5q0 10 6 11m19-11h5q0 10-6 11`;
+
+const formatEmptySlots = (count) =>
+  listIndexes(count)
+    .map((index) => formatCup(index) + formatHandles(index))
+    .join("");
 
 // Indexed by winner number; index 0 is a draw.
 const TROPHY_LAYERS = [
@@ -26,17 +36,17 @@ const TROPHY_LAYERS = [
   [PLAYER_COLORS[0], "M14 9l8 8M22 9l-8 8"],
   [PLAYER_COLORS[1], "M18 8.5a4.7 4.7 0 1 0 .01 0"],
 ].map(([color, symbolPath]) => [
-  createStroke(HANDLES_PATH, 5.5),
-  createStroke(HANDLES_PATH, 2, color),
-  createShape(CUP_PATH, color),
+  createStroke(formatHandles(0), 5.5),
+  createStroke(formatHandles(0), 2, color),
+  createShape(formatCup(0), color),
   createStroke(symbolPath),
 ]);
 
-const Trophy = ({ layers, scale }) => (
+const Trophies = ({ layers, count = 1, scale }) => (
   <Svg
-    width={TROPHY_WIDTH * scale}
+    width={count * TROPHY_WIDTH * scale}
     height={TROPHY_HEIGHT * scale}
-    viewBox="0 0 36 40"
+    viewBox={`0 0 ${count * TROPHY_PITCH} 40`}
   >
     <Drawing layers={layers} strokeWidth={2.5} />
   </Svg>
@@ -46,13 +56,11 @@ const Trophy = ({ layers, scale }) => (
 const Shelf = ({ roundNumber, isRoundOver, recentWinnerNumbers, scale }) => {
   const theme = useTheme();
   const lastDecidedRound = isRoundOver ? roundNumber : roundNumber - 1;
+  const emptyCount = recentWinnerNumbers
+    ? RECENT_ROUND_COUNT - recentWinnerNumbers.length
+    : 0;
 
-  const renderTrophy = (index) => {
-    const winnerNumber = recentWinnerNumbers[index];
-    if (winnerNumber === undefined) {
-      const layers = [createStroke(CUP_PATH, 2, `${theme.text}40`)];
-      return <Trophy key={`empty-${index}`} layers={layers} scale={scale} />;
-    }
+  const renderTrophy = (winnerNumber, index) => {
     const trophyRound =
       lastDecidedRound - (recentWinnerNumbers.length - 1 - index);
     return (
@@ -66,7 +74,7 @@ const Shelf = ({ roundNumber, isRoundOver, recentWinnerNumbers, scale }) => {
         fromScale={0}
         delayMs={TROPHY_DELAY_MS}
       >
-        <Trophy layers={TROPHY_LAYERS[winnerNumber]} scale={scale} />
+        <Trophies layers={TROPHY_LAYERS[winnerNumber]} scale={scale} />
       </PopIn>
     );
   };
@@ -93,7 +101,16 @@ const Shelf = ({ roundNumber, isRoundOver, recentWinnerNumbers, scale }) => {
           {formatMessage("games.tictactoe.round", { number: roundNumber })}
         </Text>
       </View>
-      {recentWinnerNumbers && listIndexes(RECENT_ROUND_COUNT).map(renderTrophy)}
+      {recentWinnerNumbers?.map(renderTrophy)}
+      {emptyCount > 0 && (
+        <Trophies
+          layers={[
+            createStroke(formatEmptySlots(emptyCount), 2, `${theme.text}40`),
+          ]}
+          count={emptyCount}
+          scale={scale}
+        />
+      )}
     </View>
   );
 };

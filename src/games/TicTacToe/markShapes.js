@@ -9,11 +9,12 @@ import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 
 export const MARK_VIEW_BOX = "0 0 100 100";
 
-const CROWN = createShape(
-  "M39 24l-3-17l8 7l6-10l6 10l8-7l-3 17z",
-  COLORS.yellow,
-  2.6
-);
+const createCrown = (baseY) =>
+  createShape(
+    `M39 ${baseY}l-3-17l8 7l6-10l6 10l8-7l-3 17z`,
+    COLORS.yellow,
+    2.6
+  );
 
 // Both marks have their face at the same position.
 const MOOD_LAYERS = {
@@ -24,7 +25,6 @@ const MOOD_LAYERS = {
   winning: [
     createStroke("M38.5 52q3.5-6 7 0M54.5 52q3.5-6 7 0", 3),
     createShape("M44 57h12q0 8-6 8t-6-8z", COLORS.white, 2.4),
-    CROWN,
   ],
   losing: [
     createStroke("M42 52v1M58 52v1", 5),
@@ -42,6 +42,7 @@ export const MARK_SHAPES = [
       width: 26,
       color: PLAYER_COLORS[0],
     },
+    crown: createCrown(34),
     details: [createStroke("M18 28q1-5 6-6M72 24q3-3 7-2", 3.5, COLORS.white)],
   },
   {
@@ -51,6 +52,7 @@ export const MARK_SHAPES = [
       width: 14,
       color: PLAYER_COLORS[1],
     },
+    crown: createCrown(24),
     details: [
       createShape(
         "M16 38L15 11L39 19Q23 24 16 38ZM84 38L85 11L61 19Q77 24 84 38Z",
@@ -64,7 +66,11 @@ export const MARK_SHAPES = [
 ];
 
 /** Lists the layers drawn over a mark's stroke; `mood` is a key of MOOD_LAYERS. */
-export const listFaceLayers = (playerNumber, mood) => [
-  ...MARK_SHAPES[playerNumber - 1].details,
-  ...MOOD_LAYERS[mood],
-];
+export const listFaceLayers = (playerNumber, mood) => {
+  const { details, crown } = MARK_SHAPES[playerNumber - 1];
+  return [
+    ...details,
+    ...MOOD_LAYERS[mood],
+    ...(mood === "winning" ? [crown] : []),
+  ];
+};
