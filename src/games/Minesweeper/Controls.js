@@ -10,7 +10,7 @@ import { formatMessage } from "../../i18n";
 
 const TOOLS = {
   dig: { pieceName: "shovel", color: COLORS.teal },
-  flag: { pieceName: "flag", color: COLORS.coral },
+  flag: { pieceName: "flag", color: COLORS.pink },
 };
 
 const MineCounter = memo(function MineCounter({ count, height }) {
@@ -78,12 +78,16 @@ const Controls = ({
   <View style={[styles.row, { height }]}>
     <MineCounter count={remainingMineCount} height={height} />
     <ToolPicker tool={tool} height={height} onSelect={onSelectTool} />
-    <HintButton isDisabled={isHintDisabled} onPress={onHint} />
+    <HintButton
+      isDisabled={isHintDisabled}
+      onPress={onHint}
+      style={[styles.hint, { minWidth: height * 1.5 }]}
+    />
   </View>
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 7 },
+  row: { flexDirection: "row", gap: 6 },
   counter: {
     alignItems: "center",
     backgroundColor: COLORS.surface,
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     paddingHorizontal: 3,
   },
+  hint: { gap: 2, paddingHorizontal: 4 },
   tools: { flex: 1, flexDirection: "row", gap: 3 },
   tool: { borderBottomWidth: 6, borderWidth: 4, flex: 1, flexDirection: "row" },
   unselectedTool: { borderBottomWidth: 3, borderWidth: 1.5, marginVertical: 2 },

@@ -26,7 +26,7 @@ const getLayerPaints = (palette) => ({
   glow: { fill: palette.glowColor, stroke: COLORS.orange },
   diamond: { fill: COLORS.coral },
   overflagged: { strokeWidth: 2.1 },
-  finished: { stroke: palette.finishedColor, strokeWidth: 1.2 },
+  finished: { stroke: palette.finishedColor, strokeWidth: 1.5 },
   ...Object.fromEntries(
     palette.numberColors.map((stroke, index) => [
       `number${index + 1}`,

@@ -28,7 +28,7 @@ const LIGHT_PALETTE = {
 const DARK_PALETTE = {
   groundColors: ["#453D73", COLORS.backgroundDark],
   coverColors: ["#55B5AE", "#47A59D"],
-  glowColor: COLORS.outline,
+  glowColor: "#574510",
   finishedColor: COLORS.gray,
   numberColors: [
     COLORS.blue,

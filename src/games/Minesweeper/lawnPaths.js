@@ -7,8 +7,12 @@ export const CELL_UNITS = 20;
 const COVER = "m4.7 .7h10.6q4 0 4 4v10.6q0 4-4 4h-10.6q-4 0-4-4v-10.6q0-4 4-4z";
 const BEVEL = "m3.4 17.7h13.2";
 const SHINE = "m4.2 4h3.4";
-const TUFTS = ["m11 13.5l-1-2m3 2v-3m2 3l1-2", "m5.5 13l-1-2m3 2l.8-2.6"];
-const GLOW = "m1.5 10a8.5 8.5 0 0 0 17 0a8.5 8.5 0 0 0-17 0z";
+const TUFTS = [
+  "m11 13.5l-1-2m3 2v-3m2 3l1-2",
+  "m5.5 13l-.8-1.8m2.4 1.8v-2.6m1.6 2.6l.8-1.8",
+];
+const GLOW =
+  "m10 .3l2.3 2.3h5.1v5.1l2.3 2.3l-2.3 2.3v5.1h-5.1l-2.3 2.3l-2.3-2.3h-5.1v-5.1l-2.3-2.3l2.3-2.3v-5.1h5.1z";
 const DIAMOND = "m10 0l10 10l-10 10l-10-10z";
 const DIGITS = [
   "m7.6 7.2l3-2v9.6",
