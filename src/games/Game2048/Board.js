@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import Cells, { BOARD_UNITS, GAP_UNITS } from "./Cells";
@@ -14,19 +14,18 @@ import { formatMessage } from "../../i18n";
 
 const WOOD_COLOR = "#FFC98A";
 
-const Board = ({ G, size }) => {
+/** Tile positions follow `G`; new tiles, merged faces and points follow `delayedG`. */
+const Board = ({ G, delayedG, size }) => {
   const theme = useTheme();
   const scale = (size - 2 * OUTLINE_WIDTH) / BOARD_UNITS;
   const cellSize = 100 * scale;
   const gap = GAP_UNITS * scale;
-  // The new tile and the points mount after the render that starts the slide.
-  const nextTileId = useDeferredValue(G.nextTileId);
-  const score = useDeferredValue(G.score);
+  const { nextTileId, score } = delayedG;
 
   const labelsRef = useRef(null);
   const previousScoreRef = useRef(score);
   const showPoints = useStableCallback((points) => {
-    const [tile] = G.absorbedTiles;
+    const [tile] = delayedG.absorbedTiles;
     if (points > 0 && tile) {
       const { x, y } = getCellCenter(GRID, tile.cell, cellSize + gap);
       labelsRef.current.showLabel({
@@ -57,6 +56,9 @@ const Board = ({ G, size }) => {
             key={tile.id}
             cell={tile.cell}
             value={tile.value}
+            drawnValue={
+              (delayedG.tiles.find(({ id }) => id === tile.id) ?? tile).value
+            }
             isAbsorbed={G.absorbedTiles.includes(tile)}
             cellSize={cellSize}
             gap={gap}

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -14,6 +14,7 @@ import {
 } from "./game";
 import GoalCelebration from "./GoalCelebration";
 import GoalProgress from "./GoalProgress";
+import { useDelayedValue } from "./useDelayedValue";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useSwipeGesture } from "../../engine/useSwipeGesture";
@@ -26,15 +27,17 @@ import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
 
 const CELEBRATION_MS = 2400;
+// Mounting and redrawing wait until the tiles have nearly finished sliding.
+const REDRAW_DELAY_MS = 70;
 const SIZES = {
   compact: { headerHeight: 56, controlsHeight: 106, buttonSize: "small" },
   regular: { headerHeight: 88, controlsHeight: 186, buttonSize: "small" },
   tablet: { headerHeight: 104, controlsHeight: 232, buttonSize: "large" },
 };
 
-const getStatusMessage = (G, ctx) => {
+const getStatusMessage = (G, isStuck) => {
   const value = getHighestValue(G.tiles);
-  if (ctx.gameover && !G.isFinished) {
+  if (isStuck) {
     return formatMessage("games.2048.stuck");
   }
   if (G.score === 0) {
@@ -59,10 +62,8 @@ const Playfield = (props) => {
     ...sectionHeights,
   });
   const remainingUndoCount = UNDO_LIMIT - undoCount;
-  // The header and the controls follow the render that starts the slide.
-  const highestValue = useDeferredValue(getHighestValue(G.tiles));
-  const message = useDeferredValue(getStatusMessage(G, ctx));
-  const canFinish = useDeferredValue(G.score > 0 && !ctx.gameover);
+  const delayedG = useDelayedValue(G, REDRAW_DELAY_MS);
+  const highestValue = getHighestValue(delayedG.tiles);
 
   usePausableTimeout(
     () => setIsCelebrating(false),
@@ -111,7 +112,7 @@ const Playfield = (props) => {
       header={
         <GoalProgress
           highestValue={highestValue}
-          message={message}
+          message={getStatusMessage(delayedG, ctx.gameover && !G.isFinished)}
           width={layout.controlsWidth}
           height={layout.headerHeight}
         />
@@ -122,7 +123,7 @@ const Playfield = (props) => {
           buttonSize={buttonSize}
           remainingUndoCount={remainingUndoCount}
           canUndo={canUndo && remainingUndoCount > 0}
-          canFinish={canFinish}
+          canFinish={G.score > 0 && !ctx.gameover}
           onSlide={slideBoard}
           onUndo={undo}
           onFinish={moves.finish}
@@ -131,7 +132,7 @@ const Playfield = (props) => {
       gesture={swipeGesture}
     >
       <Animated.View style={[styles.board, shakeStyle]}>
-        <Board G={G} size={layout.boardWidth} />
+        <Board G={G} delayedG={delayedG} size={layout.boardWidth} />
       </Animated.View>
       {isCelebrating && highestValue >= GOAL_VALUE && (
         <GoalCelebration boardSize={layout.boardWidth} />

@@ -1,10 +1,9 @@
-import { memo, useDeferredValue, useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   Easing,
   useAnimatedStyle,
   useSharedValue,
-  withDelay,
   withSequence,
   withTiming,
 } from "react-native-reanimated";
@@ -16,7 +15,7 @@ import { formatMessage } from "../../i18n";
 
 const SLIDE = { duration: 110, easing: Easing.out(Easing.quad) };
 const POP = { duration: 90 };
-const POP_DELAY_MS = 60;
+const SHRINK = { duration: 160, easing: Easing.in(Easing.exp) };
 const MERGE_SCALE = 1.2;
 
 /** Returns a shared value that slides to each new `coordinate`. */
@@ -32,27 +31,22 @@ const useSlidingValue = (coordinate) => {
   return slidingValue;
 };
 
-const Tile = ({ cell, value, isAbsorbed, cellSize, gap }) => {
+const Tile = ({ cell, value, drawnValue, isAbsorbed, cellSize, gap }) => {
   const column = getColumn(GRID, cell);
   const row = getRow(GRID, cell);
   const animatedColumn = useSlidingValue(column);
   const animatedRow = useSlidingValue(row);
   const scale = useSharedValue(0);
-  // The slide starts first; a merged tile is redrawn while it moves.
-  const drawnValue = useDeferredValue(value);
-  const previousValueRef = useRef(value);
+  const previousValueRef = useRef(drawnValue);
 
   useEffect(() => {
     const hasGrown = drawnValue > previousValueRef.current;
     previousValueRef.current = drawnValue;
-    const finalScale = withTiming(isAbsorbed ? 0 : 1, POP);
+    const finalScale = isAbsorbed ? withTiming(0, SHRINK) : withTiming(1, POP);
     scale.set(
-      withDelay(
-        POP_DELAY_MS,
-        hasGrown
-          ? withSequence(withTiming(MERGE_SCALE, POP), finalScale)
-          : finalScale
-      )
+      hasGrown
+        ? withSequence(withTiming(MERGE_SCALE, POP), finalScale)
+        : finalScale
     );
   }, [drawnValue, isAbsorbed, scale]);
 
