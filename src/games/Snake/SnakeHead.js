@@ -4,35 +4,41 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from "react-native-reanimated";
-import Svg, { Circle, Ellipse, G, Path } from "react-native-svg";
+import Svg from "react-native-svg";
 
 import { SKIN_COLOR } from "./colors";
 import { getHeadPosition, isNearFruit } from "./geometry";
+import Drawing from "../../components/Drawing";
+import {
+  createShape,
+  createStroke,
+  formatEllipse,
+} from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
 
 const HEAD_CELLS = 2.1;
 
-// Each face looks to the right.
-const FACE_DETAILS = {
-  calm: (
-    <>
-      <Path d="M13 0h6m0 0l3-2.5m-3 2.5l3 2.5" stroke="#E5534B" />
-      <Path d="M.5-7h.1M.5 7h.1" strokeWidth={5.5} />
-      <Path d="M9-2.5h.1M9 2.5h.1" />
-    </>
+// The head looks to the right.
+const HEAD_LAYERS = [
+  createShape(formatEllipse(0, 0, 14, 12.5), SKIN_COLOR),
+  createShape(
+    formatEllipse(-1.5, -7, 6) + formatEllipse(-1.5, 7, 6),
+    COLORS.white
   ),
-  hungry: (
-    <>
-      <Ellipse cx={11} rx={5.5} ry={7.5} fill={COLORS.coral} />
-      <Path d="M.5-6.5h.1M.5 6.5h.1" strokeWidth={6.5} />
-    </>
-  ),
-  dizzy: (
-    <Path
-      d="M-4-9.5l5 5m0-5l-5 5M-4 4.5l5 5m0-5l-5 5M10-4q-3 4 0 8"
-      strokeWidth={1.8}
-    />
-  ),
+];
+const FACE_LAYERS = {
+  calm: [
+    createStroke("M13 0h6m0 0l3-2.5m-3 2.5l3 2.5", 2.2, "#E5534B"),
+    createStroke("M.5-7h.1M.5 7h.1", 5.5),
+    createStroke("M9-2.5h.1M9 2.5h.1"),
+  ],
+  hungry: [
+    createShape(formatEllipse(11, 0, 5.5, 7.5), COLORS.coral),
+    createStroke("M.5-6.5h.1M.5 6.5h.1", 6.5),
+  ],
+  dizzy: [
+    createStroke("M-4-9.5l5 5m0-5l-5 5M-4 4.5l5 5m0-5l-5 5M10-4q-3 4 0 8", 1.8),
+  ],
 };
 
 const getExpression = (state) => {
@@ -50,17 +56,10 @@ const Face = ({ name, expression }) => {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, style]}>
       <Svg width="100%" height="100%" viewBox="-24 -24 48 48">
-        <G
-          fill="none"
-          stroke={COLORS.outline}
+        <Drawing
+          layers={[...HEAD_LAYERS, ...FACE_LAYERS[name]]}
           strokeWidth={2.2}
-          strokeLinecap="round"
-        >
-          <Ellipse rx={14} ry={12.5} fill={SKIN_COLOR} />
-          <Circle cx={-1.5} cy={-7} r={6} fill={COLORS.white} />
-          <Circle cx={-1.5} cy={7} r={6} fill={COLORS.white} />
-          {FACE_DETAILS[name]}
-        </G>
+        />
       </Svg>
     </Animated.View>
   );
@@ -83,7 +82,7 @@ const SnakeHead = ({ state, cellSize }) => {
     <Animated.View
       style={[styles.head, { width: size, height: size }, motionStyle]}
     >
-      {Object.keys(FACE_DETAILS).map((name) => (
+      {Object.keys(FACE_LAYERS).map((name) => (
         <Face key={name} name={name} expression={expression} />
       ))}
     </Animated.View>
