@@ -108,13 +108,11 @@ test("every control is at least 44 pt on the smallest phone", async ({
 }) => {
   await app.setDevice("small");
   await continuePuzzle(app, "sudoku", PUZZLE, OPTIONS);
-  const sides = await app.playfield
-    .getByRole("button")
-    .or(getNotesSwitch(app))
-    .evaluateAll((keys) =>
-      keys.map((key) => Math.min(key.offsetWidth, key.offsetHeight))
-    );
-  expect(sides).toHaveLength(13);
+  const keys = app.playfield.getByRole("button").or(getNotesSwitch(app));
+  await expect(keys).toHaveCount(13);
+  const sides = await keys.evaluateAll((elements) =>
+    elements.map((key) => Math.min(key.offsetWidth, key.offsetHeight))
+  );
   expect(Math.min(...sides)).toBeGreaterThanOrEqual(44);
 });
 

@@ -6,6 +6,7 @@ import CompletionFlash from "./CompletionFlash";
 import { getCandidates } from "./constraints";
 import HintLayer from "./HintLayer";
 import SelectionRing from "./SelectionRing";
+import Deferred from "../../components/Deferred";
 import Panel from "../../components/Panel";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
@@ -35,11 +36,8 @@ const getRelevantMask = ({ premise, elimination }, cell) =>
 
 const Board = ({ appearance, puzzle, metrics, play }) => {
   const { Backdrop, Underlay, Piece, Overlay, maxValue } = appearance;
-  const { G, selectedCell, lockedValue, hint } = play;
+  const { G, selectedCell, lockedValue, hint, completion } = play;
   const theme = useTheme();
-  // Decoration renders after the opening frame and after the move.
-  const hasOverlay = useDeferredValue(Boolean(Overlay), false);
-  const completion = useDeferredValue(play.completion);
   // Only hints and their eliminations use the candidates.
   const hasCandidates = Boolean(hint) || G.eliminations.some(Boolean);
   const candidates = useMemo(
@@ -115,8 +113,10 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
           />
         )}
         {puzzle.cells.map(renderCell)}
-        {hasOverlay && (
-          <Overlay {...{ puzzle, metrics, statuses }} values={G.values} />
+        {Overlay && (
+          <Deferred defersMount>
+            <Overlay {...{ puzzle, metrics, statuses }} values={G.values} />
+          </Deferred>
         )}
         {hint && (
           <HintLayer
@@ -124,13 +124,15 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
             hasVeil={play.isHintRequested}
           />
         )}
-        {completion && (
-          <CompletionFlash
-            key={completion.id}
-            metrics={metrics}
-            cells={completion.cells}
-          />
-        )}
+        <Deferred>
+          {completion && (
+            <CompletionFlash
+              key={completion.id}
+              metrics={metrics}
+              cells={completion.cells}
+            />
+          )}
+        </Deferred>
       </View>
     </Panel>
   );

@@ -23,9 +23,8 @@ export const getControlsHeight = (metrics) =>
 
 /** Requests a hint, or applies the requested one if it fills or erases a cell. */
 export const HintKey = ({ play, ...size }) => {
-  const { hint, isHintRequested } = play;
-  const canApply = isHintRequested && !hint.elimination;
-  const caption = canApply
+  const { hint, canApplyHint } = play;
+  const caption = canApplyHint
     ? formatMessage(hint.placement ? "puzzles.fill" : "puzzles.fix")
     : formatMessage("puzzles.hint");
   return (
@@ -33,9 +32,9 @@ export const HintKey = ({ play, ...size }) => {
       {...size}
       icon="bulb"
       caption={caption}
-      label={canApply ? caption : formatMessage("puzzles.hintLabel")}
+      label={canApplyHint ? caption : formatMessage("puzzles.hintLabel")}
       color={COLORS.yellow}
-      onPress={canApply ? play.applyHint : play.requestHint}
+      onPress={play.advanceHint}
     />
   );
 };

@@ -9,6 +9,7 @@ import { useNumberPuzzle } from "./useNumberPuzzle";
 import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
+import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
 import { COLORS } from "../../constants/colors";
 import { MIN_TARGET_SIZE } from "../../constants/theme";
@@ -94,11 +95,13 @@ const NumberPuzzle = ({ createPuzzle, appearance, playfieldProps }) => {
     </View>
   );
   const controls = (
-    <Controls
-      {...{ appearance, puzzle, play }}
-      metrics={controlMetrics}
-      width={layout.controlsWidth}
-    />
+    <Deferred defersMount>
+      <Controls
+        {...{ appearance, puzzle, play }}
+        metrics={controlMetrics}
+        width={layout.controlsWidth}
+      />
+    </Deferred>
   );
 
   return (

@@ -164,7 +164,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     setIsNotesMode(!isNotesMode);
   });
 
-  const requestHint = useAction(isActive, () => {
+  const requestHint = () => {
     const nextHint = findHint(puzzle, getState().G);
     playFeedback("hint");
     playfieldProps.onTimePenalty(HINT_PENALTY_MS);
@@ -178,9 +178,9 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     setChosenValue(null);
     setSelectedCell(nextHint.targetCell);
     callbacks.onPenalty(nextHint.patternCells[0]);
-  });
+  };
 
-  const applyHint = useAction(isActive, () => {
+  const applyHint = () => {
     const { targetCell, placement } = requestedHint;
     setSelectedCell(targetCell);
     if (placement) {
@@ -188,7 +188,13 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     } else {
       eraseCell(targetCell);
     }
-  });
+  };
+
+  const canApplyHint = requestedHint !== null && !requestedHint.elimination;
+  const advanceHint = useAction(
+    isActive,
+    canApplyHint ? applyHint : requestHint
+  );
 
   return {
     G,
@@ -206,7 +212,7 @@ export const useNumberPuzzle = (puzzle, playfieldProps, callbacks) => {
     eraseSelectedCell,
     undoMove,
     toggleNotesMode,
-    requestHint,
-    applyHint,
+    canApplyHint,
+    advanceHint,
   };
 };
