@@ -135,7 +135,7 @@ const Playfield = (props) => {
             <BoardBanner message={formatMessage("games.fallingblocks.full")} />
           )}
         </View>
-        <Deferred>
+        <Deferred defersMount>
           <SideColumn
             preview={preview}
             lineCount={lineCount ?? initialState.lineCount}

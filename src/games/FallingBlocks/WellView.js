@@ -131,9 +131,7 @@ const WellView = ({ state, cellSize }) => {
           <WellLayer>
             <LandingGuide state={state} />
           </WellLayer>
-        </Deferred>
-        <FallingPiece state={state} cellSize={cellSize} />
-        <Deferred defersMount>
+          <FallingPiece state={state} cellSize={cellSize} />
           {listIndexes(MAX_CLEARED_ROWS).map((index) => (
             <RowFlash
               key={index}
