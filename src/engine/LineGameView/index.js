@@ -152,7 +152,8 @@ const LineGameView = ({
           {renderActions(buttonSize)}
         </View>
       )}
-    </View>
+    </View>,
+    null
   );
 
   const { x, y } = boardKit.getCellPoint(lastCell ?? 0);
