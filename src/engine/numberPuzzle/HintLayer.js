@@ -6,14 +6,17 @@ import { getOutlinePath, getStarPath } from "./geometry";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 import { getCellCenter } from "../cellGeometry";
+import { listIndexes } from "../grid";
 
 // More dashed cells than this would hide the pattern of an elimination.
 const MAX_DASHED_CELL_COUNT = 4;
+// Keeps the veil inside the rounded frame of the board.
+const VEIL_RADIUS = 16;
 
 /** Outlines the units of `hint` and marks its cells; `hasVeil` also fades the other cells. */
 const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
   const theme = useTheme();
-  const { cellSize, size } = metrics;
+  const { grid, cellSize } = metrics;
   const { units, patternCells, blockingCells, elimination } = hint;
   const radius = cellSize * 0.22;
   const lineWidth = Math.max(2, cellSize * 0.045);
@@ -40,7 +43,12 @@ const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
     ]),
   ];
   const veilPath =
-    `M0 0H${size}V${size}H0Z` + getOutlinePath(metrics, involvedCells, 0, 0);
+    getOutlinePath(
+      metrics,
+      listIndexes(grid.columnCount * grid.rowCount),
+      0,
+      VEIL_RADIUS
+    ) + getOutlinePath(metrics, involvedCells, 0, 0);
 
   const renderHighlight = (path) => (
     <G fill="none" strokeLinejoin="round">
@@ -76,7 +84,7 @@ const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
       {hasStar && (
         <Path
           d={getStarPath(
-            getCellCenter(metrics.grid, hint.targetCell, cellSize),
+            getCellCenter(grid, hint.targetCell, cellSize),
             5,
             cellSize * 0.3,
             cellSize * 0.16
