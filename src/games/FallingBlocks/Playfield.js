@@ -10,7 +10,6 @@ import { useWellGesture } from "./useWellGesture";
 import { COLUMN_COUNT, ROW_COUNT } from "./well";
 import WellView from "./WellView";
 import BoardBanner from "../../components/BoardBanner";
-import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
 import Panel from "../../components/Panel";
 import { COLORS } from "../../constants/colors";
@@ -135,15 +134,14 @@ const Playfield = (props) => {
             <BoardBanner message={formatMessage("games.fallingblocks.full")} />
           )}
         </View>
-        <Deferred defersMount>
-          <SideColumn
-            preview={preview}
-            lineCount={lineCount ?? initialState.lineCount}
-            level={initialState.level}
-            isOver={isOver}
-            width={cellSize * SIDE_COLUMN_CELLS}
-          />
-        </Deferred>
+
+        <SideColumn
+          preview={preview}
+          lineCount={lineCount ?? initialState.lineCount}
+          level={initialState.level}
+          isOver={isOver}
+          width={cellSize * SIDE_COLUMN_CELLS}
+        />
       </View>
     </PlayfieldLayout>
   );

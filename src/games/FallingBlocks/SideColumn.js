@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
@@ -58,9 +58,9 @@ const NextWindow = memo(function NextWindow({ nextTypes, width }) {
         </Text>
       </View>
       <View style={styles.queue}>
-        <PopOnChange value={nextTypes.join("")} fromScale={0.7}>
+        <PopIn key={nextTypes.join("")} fromScale={0.7}>
           <PiecePreview type={nextTypes[0]} width={width * 0.88} />
-        </PopOnChange>
+        </PopIn>
         {nextTypes.slice(1).map((type, index) => (
           <PiecePreview key={index} type={type} width={width * 0.62} />
         ))}
@@ -160,17 +160,19 @@ const getExpression = ({ isNearTop, hasCleared }, isOver) => {
   return isNearTop ? "surprised" : "happy";
 };
 
-const SideColumn = ({ preview, lineCount, level, isOver, width }) => (
-  <View style={{ width, gap: width * 0.1 }}>
-    <NextWindow nextTypes={preview.nextTypes} width={width} />
-    <GoalDial lineCount={lineCount} level={level} width={width} />
-    <Pocket
-      heldType={preview.heldType}
-      expression={getExpression(preview, isOver)}
-      width={width}
-    />
-  </View>
-);
+const SideColumn = ({ preview, lineCount, level, isOver, width }) =>
+  // Only the mount is deferred: a deferred update would cost a second commit.
+  useDeferredValue(true, false) && (
+    <View style={{ width, gap: width * 0.1 }}>
+      <NextWindow nextTypes={preview.nextTypes} width={width} />
+      <GoalDial lineCount={lineCount} level={level} width={width} />
+      <Pocket
+        heldType={preview.heldType}
+        expression={getExpression(preview, isOver)}
+        width={width}
+      />
+    </View>
+  );
 
 const styles = StyleSheet.create({
   window: {

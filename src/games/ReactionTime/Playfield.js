@@ -7,7 +7,6 @@ import { getAppearance } from "./appearance";
 import * as rules from "./game";
 import RoundTracker from "./RoundTracker";
 import Stage from "./Stage";
-import Deferred from "../../components/Deferred";
 import BoardOverlay from "../../engine/BoardOverlay";
 import { useGameLoop } from "../../engine/useGameLoop";
 import { useTouchGesture } from "../../engine/useTouchGesture";
@@ -123,13 +122,12 @@ const Playfield = (props) => {
                 height={sideHeight - trackerHeight - GAP}
                 onTap={sendTap}
               />
-              <Deferred>
-                <RoundTracker
-                  status={status}
-                  playerIndex={playerIndex}
-                  height={trackerHeight}
-                />
-              </Deferred>
+
+              <RoundTracker
+                status={status}
+                playerIndex={playerIndex}
+                height={trackerHeight}
+              />
             </View>
           ))}
         </View>
