@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -7,6 +7,7 @@ import { getBalloonCount } from "./game";
 import { MIN_SCENE_SIZE } from "./geometry";
 import { getBalloonsLabel } from "./messages";
 import Scenery from "./Scenery";
+import Deferred from "../../components/Deferred";
 import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
@@ -27,8 +28,6 @@ const getExpression = ({ status, answer, guessedLetters }) => {
 
 const Scene = ({ G, width, height, fontScale, isPaused }) => {
   const theme = useTheme();
-  // The scenery is a third of the playfield's nodes, so it mounts after the first frame.
-  const hasScenery = useDeferredValue(true, false);
   const balloonCount = getBalloonCount(G);
   const scale = Math.min(
     width / MIN_SCENE_SIZE.width,
@@ -42,7 +41,9 @@ const Scene = ({ G, width, height, fontScale, isPaused }) => {
       aria-label={getBalloonsLabel(balloonCount)}
       style={[styles.scene, { backgroundColor: skyColor, height }]}
     >
-      {hasScenery && <Scenery width={width} height={height} scale={scale} />}
+      <Deferred defersMount>
+        <Scenery width={width} height={height} scale={scale} />
+      </Deferred>
       <FloatingCat
         balloonCount={balloonCount}
         wordNumber={G.wordNumber}

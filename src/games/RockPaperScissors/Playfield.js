@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef } from "react";
+import { useRef } from "react";
 import { View } from "react-native";
 
 import Arena from "./Arena";
@@ -9,6 +9,7 @@ import Players from "./Players";
 import { getWinnerNumber } from "./rules";
 import ShapeButtons from "./ShapeButtons";
 import Button from "../../components/Button";
+import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
 import { PLAYER_BADGES_HEIGHT } from "../../components/PlayerBadges";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
@@ -47,7 +48,6 @@ const Playfield = (props) => {
   const labelsRef = useRef(null);
   const { mode } = props.options;
   const isSolo = mode === "solo";
-  const deferredG = useDeferredValue(G);
   // For two players the shapes and the step button replace each other under the finger.
   const guardStyle = useDoubleTapGuard(isSolo ? null : G.phase);
   const layout = getPlayfieldLayout(props.size, {
@@ -120,7 +120,11 @@ const Playfield = (props) => {
   return (
     <PlayfieldLayout
       layout={layout}
-      header={<Players G={deferredG} isSolo={isSolo} />}
+      header={
+        <Deferred>
+          <Players G={G} isSolo={isSolo} />
+        </Deferred>
+      }
       controls={
         <View collapsable={false} style={guardStyle}>
           {controls}
