@@ -17,9 +17,15 @@ const SETTLE_SPRING = { damping: 11, stiffness: 320, mass: 0.6 };
 
 /**
  * Pops `children` on mount, holds them edge-on while `isFlipping`, and makes
- * them jump by `jumpHeight` when that becomes positive.
+ * them jump by `jumpHeight` when `isWinning` becomes true.
  */
-const AnimatedTile = ({ isFlipping, jumpHeight, columnIndex, children }) => {
+const AnimatedTile = ({
+  isFlipping,
+  isWinning,
+  jumpHeight,
+  columnIndex,
+  children,
+}) => {
   const scale = useSharedValue(TYPED_SCALE);
   const flipScale = useSharedValue(1);
   const lift = useSharedValue(0);
@@ -37,18 +43,18 @@ const AnimatedTile = ({ isFlipping, jumpHeight, columnIndex, children }) => {
   }, [flipScale, isFlipping]);
 
   useEffect(() => {
-    if (jumpHeight > 0) {
+    if (isWinning) {
       const jump = withSequence(
-        withTiming(jumpHeight, { duration: RISE_DURATION_MS }),
+        withTiming(1, { duration: RISE_DURATION_MS }),
         withSpring(0, SETTLE_SPRING)
       );
       lift.set(withDelay(columnIndex * JUMP_STAGGER_MS, jump));
     }
-  }, [lift, jumpHeight, columnIndex]);
+  }, [lift, isWinning, columnIndex]);
 
   const motionStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateY: -lift.get() },
+      { translateY: -lift.get() * jumpHeight },
       { scaleX: scale.get() },
       { scaleY: scale.get() * flipScale.get() },
     ],

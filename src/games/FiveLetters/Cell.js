@@ -76,7 +76,8 @@ const Cell = (props) => {
       {tile && props.isAnimated ? (
         <AnimatedTile
           isFlipping={props.isFlipping}
-          jumpHeight={props.isWinning ? size * 0.35 : 0}
+          isWinning={props.isWinning}
+          jumpHeight={size * 0.35}
           columnIndex={columnIndex}
         >
           {tile}

@@ -9,6 +9,7 @@ import Svg from "react-native-svg";
 
 import { getCellOffset } from "./geometry";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
+import Deferred from "../../components/Deferred";
 import { useTheme } from "../../hooks/useTheme";
 
 const SLIDE_SPRING = { damping: 20, stiffness: 480, mass: 0.6 };
@@ -44,7 +45,9 @@ const Cursor = ({ rowIndex, columnIndex, size, isVisible, hasCat }) => {
         slideStyle,
       ]}
     >
-      <View style={[styles.cat, !hasCat && styles.hidden]}>{CAT}</View>
+      <View style={[styles.cat, !hasCat && styles.hidden]}>
+        <Deferred defersMount>{CAT}</Deferred>
+      </View>
     </Animated.View>
   );
 };
