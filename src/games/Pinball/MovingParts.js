@@ -59,7 +59,7 @@ const createSlingshotFlash = ([top, , bottom], index) => {
 };
 
 // The props of each Sprite, from the back to the front.
-const LIGHTS = [
+const PARTS = [
   ...LAMPS.map((lamp) => ({
     position: lamp.position,
     radius: LAMP_RADIUS,
@@ -75,8 +75,6 @@ const LIGHTS = [
     id: `bumper${index}`,
     children: <Circle r={20} fill={COLORS.yellow} stroke="none" />,
   })),
-];
-const PARTS = [
   {
     position: BLACK_HOLE,
     radius: 14,
@@ -131,16 +129,12 @@ const PARTS = [
   ]),
 ];
 
-const MovingParts = ({ state, scale }) => {
-  const renderSprite = (part, index) => (
-    <Sprite key={index} state={state} scale={scale} {...part} />
-  );
-  return (
-    <>
-      <Deferred defersMount>{LIGHTS.map(renderSprite)}</Deferred>
-      {PARTS.map(renderSprite)}
-    </>
-  );
-};
+const MovingParts = ({ state, scale }) => (
+  <Deferred defersMount>
+    {PARTS.map((part, index) => (
+      <Sprite key={index} state={state} scale={scale} {...part} />
+    ))}
+  </Deferred>
+);
 
 export default memo(MovingParts);
