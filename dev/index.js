@@ -8,9 +8,9 @@ import AppRoot from "../src/AppRoot";
 // Lottie's web player would otherwise fetch this file from a CDN.
 setWasmUrl(require("@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm"));
 
-// A browser would otherwise treat a sideways drag on a board as its Back gesture.
-document.documentElement.style.overscrollBehavior = "none";
-document.body.style.overscrollBehavior = "none";
+// A browser would otherwise treat a drag on a board as a scroll, a zoom or Back,
+// and ignore the next tap. Scroll views still scroll.
+document.body.style.touchAction = "none";
 
 const url = new URL(window.location.href);
 const servicesPromise = createPreviewServices(new URLSearchParams(url.search));

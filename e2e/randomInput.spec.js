@@ -18,9 +18,12 @@ const getRandomPoint = async ({ app, generator }) => {
   };
 };
 
+// A game that has just ended does not pause.
 const resumeGame = async (app) => {
-  if (await app.getButton("Resume").isVisible()) {
-    await app.tapButton("Resume");
+  const resumeButton = app.getButton("Resume");
+  await resumeButton.or(app.page.getByRole("button", { name: "Pause", disabled: true })).waitFor();
+  if (await resumeButton.isVisible()) {
+    await resumeButton.tap();
   }
 };
 

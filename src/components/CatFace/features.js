@@ -1,27 +1,26 @@
-import { Circle, Ellipse, G, Path } from "react-native-svg";
+import { Ellipse, G, Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
 
-const renderOpenEyes = (offsetX = 0, offsetY = 0) => (
-  <G stroke="none">
-    {[-12, 12].map((x) => (
-      <G key={x}>
-        <Ellipse
-          cx={x + offsetX}
-          cy={offsetY}
-          rx={4}
-          ry={5}
-          fill={COLORS.outline}
-        />
-        <Circle
-          cx={x + offsetX + 1.4}
-          cy={offsetY - 2}
-          r={1.5}
-          fill={COLORS.white}
-        />
-      </G>
-    ))}
-  </G>
+const formatEllipse = (x, y, radiusX, radiusY) => {
+  const arc = `a${radiusX} ${radiusY} 0 1 0`;
+  return `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0`;
+};
+
+// One path draws both eyes, because a board can hold dozens of faces.
+const renderEyePair = (x, y, radiusX, radiusY, fill) => (
+  <Path
+    d={formatEllipse(x - 12, y, radiusX, radiusY) + formatEllipse(x + 12, y, radiusX, radiusY)}
+    fill={fill}
+    stroke="none"
+  />
+);
+
+const renderOpenEyes = (x = 0, y = 0) => (
+  <>
+    {renderEyePair(x, y, 4, 5, COLORS.outline)}
+    {renderEyePair(x + 1.4, y - 2, 1.5, 1.5, COLORS.white)}
+  </>
 );
 
 const renderLine = (path) => <Path d={path} fill="none" strokeWidth={2.4} />;

@@ -40,7 +40,7 @@ const ParticleLayer = ({ state, scale }) => {
   const magnification = useScreenSize().isTablet ? TABLET_MAGNIFICATION : 1;
   return useReducedMotion() ? null : (
     <View style={styles.layer}>
-      <Deferred defersMount>
+      <Deferred isMountDeferred>
         {listIndexes(PARTICLE_COUNT).map((index) => (
           <Particle
             key={index}

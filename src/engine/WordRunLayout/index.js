@@ -5,6 +5,7 @@ import RoundCard from "./RoundCard";
 import FinishButton from "../../components/FinishButton";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import Keyboard from "../Keyboard";
 import PlayfieldLayout from "../PlayfieldLayout";
@@ -33,6 +34,7 @@ const WordRunLayout = ({
   const { title, caption, announcement = title } = status;
   useAnnouncement(announcement);
   const [cardWordNumber, setCardWordNumber] = useState(null);
+  const guardStyle = useDoubleTapGuard(G.wordNumber);
   const hasRoundCard = cardWordNumber === G.wordNumber;
   usePausableTimeout(
     () => setCardWordNumber(G.wordNumber),
@@ -69,12 +71,12 @@ const WordRunLayout = ({
   const controls = (
     <>
       <View style={hasRoundCard && styles.hidden}>{legend}</View>
-      <Keyboard
+      <View collapsable={false} style={guardStyle}><Keyboard
         {...keyboardProps}
         width={layout.controlsWidth}
         keyHeight={layout.keyHeight}
         isHidden={hasRoundCard}
-      />
+      /></View>
       {hasRoundCard && (
         <RoundCard
           gameId={gameId}

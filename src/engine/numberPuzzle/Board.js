@@ -114,7 +114,7 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
         )}
         {puzzle.cells.map(renderCell)}
         {Overlay && (
-          <Deferred defersMount>
+          <Deferred isMountDeferred>
             <Overlay {...{ puzzle, metrics, statuses }} values={G.values} />
           </Deferred>
         )}

@@ -95,7 +95,7 @@ const NumberPuzzle = ({ createPuzzle, appearance, playfieldProps }) => {
     </View>
   );
   const controls = (
-    <Deferred defersMount>
+    <Deferred isMountDeferred>
       <Controls
         {...{ appearance, puzzle, play }}
         metrics={controlMetrics}

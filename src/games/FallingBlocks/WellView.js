@@ -123,7 +123,7 @@ const WellView = ({ state, cellSize }) => {
     <View style={styles.frame}>
       <View style={styles.clip}>
         <Scenery />
-        <Deferred defersMount>
+        <Deferred isMountDeferred>
           {hasTrail && <DropTrail state={state} cellSize={cellSize} />}
           <WellLayer>
             <StackTiles state={state} />

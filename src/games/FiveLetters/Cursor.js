@@ -46,7 +46,7 @@ const Cursor = ({ rowIndex, columnIndex, size, isVisible, hasCat }) => {
       ]}
     >
       <View style={[styles.cat, !hasCat && styles.hidden]}>
-        <Deferred defersMount>{CAT}</Deferred>
+        <Deferred isMountDeferred>{CAT}</Deferred>
       </View>
     </Animated.View>
   );

@@ -41,7 +41,7 @@ const Scene = ({ G, width, height, fontScale, isPaused }) => {
       aria-label={getBalloonsLabel(balloonCount)}
       style={[styles.scene, { backgroundColor: skyColor, height }]}
     >
-      <Deferred defersMount>
+      <Deferred isMountDeferred>
         <Scenery width={width} height={height} scale={scale} />
       </Deferred>
       <FloatingCat

@@ -132,7 +132,7 @@ const Playfield = (props) => {
   const advice = getAdvice(G, { level: props.options.level, block, hint });
 
   const header = (
-    <Deferred defersMount>
+    <Deferred isMountDeferred>
       <View style={{ gap }}>
         <CoachMessage
           message={formatMessage(advice.key, advice.values)}
@@ -144,7 +144,7 @@ const Playfield = (props) => {
     </Deferred>
   );
   const controls = (
-    <Deferred defersMount>
+    <Deferred isMountDeferred>
       <Controls
         buttonSize={buttonSize}
         canGoBack={path.length > 1 && !ctx.gameover}

@@ -63,7 +63,7 @@ const FlippingCard = ({
     <Animated.View style={[styles.content, flipStyle]}>
       <CardBacks boxes={boxes} width={width} height={height} />
       <Animated.View style={[StyleSheet.absoluteFill, frontStyle]}>
-        <Deferred defersMount>
+        <Deferred isMountDeferred>
           <CardFront pictureId={pictureId} width={width} />
           {children}
         </Deferred>

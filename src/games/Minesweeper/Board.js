@@ -106,7 +106,7 @@ const Board = ({
               ]}
             />
           </View>
-          <Deferred defersMount>
+          <Deferred isMountDeferred>
             <CellButtons
               board={board}
               kinds={kinds}

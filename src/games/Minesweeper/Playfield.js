@@ -172,7 +172,7 @@ const Playfield = (props) => {
     <PlayfieldLayout
       layout={layout}
       header={
-        <Deferred defersMount>
+        <Deferred isMountDeferred>
           <CoachMessage
             message={formatAdvice(advice)}
             expression={advice.expression}
@@ -181,7 +181,7 @@ const Playfield = (props) => {
         </Deferred>
       }
       controls={
-        <Deferred defersMount>
+        <Deferred isMountDeferred>
           <Controls
             height={layout.controlsHeight}
             remainingMineCount={

@@ -68,7 +68,7 @@ const Balls = ({ state, scale }) => {
   );
   return (
     <>
-      <Deferred defersMount>
+      <Deferred isMountDeferred>
         {BALL_INDEXES.map(renderTrail)}
         {BALL_INDEXES.slice(1).map(renderBall)}
       </Deferred>

@@ -130,7 +130,7 @@ const PARTS = [
 ];
 
 const MovingParts = ({ state, scale }) => (
-  <Deferred defersMount>
+  <Deferred isMountDeferred>
     {PARTS.map((part, index) => (
       <Sprite key={index} state={state} scale={scale} {...part} />
     ))}

@@ -141,7 +141,7 @@ const Stage = ({ state, status, playerIndex, width, height, onTap }) => {
         <Message size={size} appearance={appearance} />
       </PopOnChange>
       {status.phase === "waiting" && (
-        <Deferred defersMount>
+        <Deferred isMountDeferred>
           <Signal state={state} playerIndex={playerIndex} size={size} />
         </Deferred>
       )}
