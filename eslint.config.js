@@ -44,7 +44,7 @@ module.exports = defineConfig([
       "import/order": [
         "error",
         {
-          groups: ["builtin", "external", ["parent", "sibling", "index"]],
+          groups: ["builtin", "external", "parent", ["sibling", "index"]],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },
@@ -73,10 +73,11 @@ module.exports = defineConfig([
           ],
         },
       ],
-      // Hermes on a phone has none of these.
+      // Hermes lacks these, or has only a part that differs between platforms.
       "no-restricted-globals": [
         "error",
         "document",
+        "Intl",
         "localStorage",
         "navigator",
         "window",
@@ -93,8 +94,31 @@ module.exports = defineConfig([
         },
         {
           selector:
-            "CallExpression > MemberExpression > Identifier[name='toSorted']",
-          message: "Hermes has no Array.prototype.toSorted.",
+            "MemberExpression > Identifier[name=/^(toSorted|toLocaleString|toLocaleDateString)$/]",
+          message:
+            "Hermes lacks toSorted, and its locale formats differ between platforms.",
+        },
+        {
+          selector:
+            "Property > Identifier.key[name=/^(fontWeight|fontStyle)$/]",
+          message:
+            "Android drops a bundled font that is given a weight or a style.",
+        },
+        {
+          selector:
+            "Property > Identifier.key[name=/^(backgroundImage|gridTemplateColumns|textShadow|touchAction|transition|whiteSpace|wordBreak)$/]",
+          message: "This style exists only in the browser.",
+        },
+        {
+          selector: "JSXOpeningElement > JSXIdentifier[name='Modal']",
+          message:
+            "Gestures do not reach a native modal on Android; pass a Dialog to Screen.",
+        },
+        {
+          selector:
+            "CallExpression[callee.property.name='createAnimatedComponent'] > Identifier[name='G']",
+          message:
+            "The native G has only a matrix prop; animate a View or a path.",
         },
       ],
     },

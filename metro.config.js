@@ -7,8 +7,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 const EAGER_DIRECTORIES = ["src/games", "src/engine"];
 
 const eagerFiles = EAGER_DIRECTORIES.flatMap((directory) =>
-  readdirSync(path.join(__dirname, directory), { recursive: true }).map((file) =>
-    path.join(__dirname, directory, file)
+  readdirSync(path.join(__dirname, directory), { recursive: true }).map(
+    (file) => path.join(__dirname, directory, file)
   )
 );
 

@@ -1,8 +1,9 @@
-import { createFakeConnection } from "./fakeConnection";
 import { createLineReader, encodeLine } from "../src/services/lanLink/framing";
 import { createLinkEvents } from "../src/services/lanLink/linkEvents";
 import { createRoomDirectory } from "../src/services/lanLink/roomDirectory";
 import { CONNECT_TIMEOUT_MS } from "../src/services/lanLink/tcpConnection";
+
+import { createFakeConnection } from "./fakeConnection";
 
 const POLL_INTERVAL_MS = 500;
 

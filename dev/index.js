@@ -2,8 +2,9 @@ import { setWasmUrl } from "@lottiefiles/dotlottie-react";
 import { registerRootComponent } from "expo";
 import { useEffect, useState } from "react";
 
-import { createPreviewServices } from "./previewServices";
 import AppRoot from "../src/AppRoot";
+
+import { createPreviewServices } from "./previewServices";
 
 // Lottie's web player would otherwise fetch this file from a CDN.
 setWasmUrl(require("@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm"));

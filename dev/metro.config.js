@@ -6,7 +6,8 @@ const appConfig = require("../metro.config");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, "..")];
-config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+config.transformer.getTransformOptions =
+  appConfig.transformer.getTransformOptions;
 config.resolver.assetExts.push("wasm");
 
 module.exports = config;

@@ -1,9 +1,10 @@
-import { FRIENDS_SCENARIOS } from "./friendsScenarios";
-import { createFriendsServices } from "./friendsServices";
-import { SCENARIOS } from "./scenarios";
 import { createAudio } from "../src/services/audio";
 import { createSeed } from "../src/services/seed";
 import { storage } from "../src/services/storage";
+
+import { FRIENDS_SCENARIOS } from "./friendsScenarios";
+import { createFriendsServices } from "./friendsServices";
+import { SCENARIOS } from "./scenarios";
 
 const failingStorage = {
   ...storage,

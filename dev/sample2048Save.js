@@ -1,5 +1,6 @@
-import { createTurnBasedSave } from "./sampleSaves";
 import { createGame, createTiles } from "../src/games/Game2048/game";
+
+import { createTurnBasedSave } from "./sampleSaves";
 
 const VALUES = [2, 0, 0, 0, 4, 2, 0, 0, 8, 16, 4, 0, 128, 32, 8, 2];
 

@@ -1,5 +1,6 @@
-import { createSavedGame } from "./sampleRecords";
 import { createGameClient } from "../src/engine/gameClient";
+
+import { createSavedGame } from "./sampleRecords";
 
 /** Returns a saved game of the boardgame.io `game`, with `fields` replaced in its initial G. */
 export const createTurnBasedSave = (game, fields, savedGameFields) => {

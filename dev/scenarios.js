@@ -1,3 +1,5 @@
+import { GAMES } from "../src/games/catalog";
+
 import { FRIENDS_SCENARIOS } from "./friendsScenarios";
 import {
   createBest,
@@ -6,7 +8,6 @@ import {
   createSavedGame,
   createStreakRecords,
 } from "./sampleRecords";
-import { GAMES } from "../src/games/catalog";
 
 const createBestRecords = () => ({
   bestScores: [

@@ -1,5 +1,6 @@
 import { createSample2048Save } from "../dev/sample2048Save";
 import { createBest } from "../dev/sampleRecords";
+
 import { expect, test } from "./support/fixtures";
 
 test("Pause gives the rules again", async ({ app }) => {

@@ -1,12 +1,13 @@
-import { DEVICES } from "./support/devices";
-import { expect, test } from "./support/fixtures";
-import { GAME_IDS } from "./support/games";
 import {
   createGenerator,
   getRandomInRange,
   getRandomItem,
   shuffleItems,
 } from "../src/engine/random";
+
+import { DEVICES } from "./support/devices";
+import { expect, test } from "./support/fixtures";
+import { GAME_IDS } from "./support/games";
 
 const SEED = Number(process.env.RANDOM_INPUT_SEED ?? 1);
 
@@ -21,7 +22,9 @@ const getRandomPoint = async ({ app, generator }) => {
 // A game that has just ended does not pause.
 const resumeGame = async (app) => {
   const resumeButton = app.getButton("Resume");
-  await resumeButton.or(app.page.getByRole("button", { name: "Pause", disabled: true })).waitFor();
+  await resumeButton
+    .or(app.page.getByRole("button", { name: "Pause", disabled: true }))
+    .waitFor();
   if (await resumeButton.isVisible()) {
     await resumeButton.tap();
   }

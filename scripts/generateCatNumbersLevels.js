@@ -1,12 +1,4 @@
 // Writes the 60 Cat Numbers levels, ordered by difficulty.
-import {
-  collectLevels,
-  countGivens,
-  createSolution,
-  gradePuzzle,
-  removeGivens,
-  writeLevels,
-} from "./numberPuzzleLevels";
 import { listEdgeNeighbors, listIndexes } from "../src/engine/grid";
 import { solveByDeduction } from "../src/engine/numberPuzzle/deduction";
 import {
@@ -18,6 +10,15 @@ import {
   createBasketConstraints,
   GRADE_TECHNIQUES,
 } from "../src/games/CatNumbers/solver";
+
+import {
+  collectLevels,
+  countGivens,
+  createSolution,
+  gradePuzzle,
+  removeGivens,
+  writeLevels,
+} from "./numberPuzzleLevels";
 
 const SEED = 5;
 const BANDS = [

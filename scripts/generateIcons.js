@@ -1,8 +1,9 @@
 // Renders the logo, the app icons and the splash image from assets/images/logo.svg.
 import { readFileSync } from "node:fs";
 
-import { renderSvg } from "./renderSvg";
 import { COLORS } from "../src/constants/colors";
+
+import { renderSvg } from "./renderSvg";
 
 const OUTPUT_DIRECTORY = "assets/images";
 const ICON_SIZE = 1024;

@@ -1,8 +1,9 @@
 // Synthesises one 16-bit mono WAV file for each feedback event.
 import { writeFileSync } from "node:fs";
 
-import { SOUNDS } from "./soundDefinitions";
 import { createGenerator, getRandomInRange } from "../src/engine/random";
+
+import { SOUNDS } from "./soundDefinitions";
 
 const SAMPLE_RATE = 22050;
 const ATTACK_SECONDS = 0.004;

@@ -1,4 +1,9 @@
 // Writes the 60 Sudoku levels, ordered by grade and then by difficulty.
+import { listIndexes } from "../src/engine/grid";
+import { findSolutions } from "../src/engine/numberPuzzle/search";
+import { createGenerator, shuffleItems } from "../src/engine/random";
+import { CONSTRAINTS, GRADE_TECHNIQUES } from "../src/games/Sudoku/solver";
+
 import {
   collectLevels,
   countGivens,
@@ -7,10 +12,6 @@ import {
   removeGivens,
   writeLevels,
 } from "./numberPuzzleLevels";
-import { listIndexes } from "../src/engine/grid";
-import { findSolutions } from "../src/engine/numberPuzzle/search";
-import { createGenerator, shuffleItems } from "../src/engine/random";
-import { CONSTRAINTS, GRADE_TECHNIQUES } from "../src/games/Sudoku/solver";
 
 const SEED = 81;
 const BANDS = [

@@ -1,8 +1,9 @@
 import { setTimeout as waitRealTime } from "node:timers/promises";
 
+import { DIRECTIONS } from "../../src/engine/grid";
+
 import { DEVICES } from "./devices";
 import { createTouch } from "./touch";
-import { DIRECTIONS } from "../../src/engine/grid";
 
 const FRAME_MS = 17;
 const SWIPE_DISTANCE = 80;

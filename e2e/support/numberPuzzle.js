@@ -1,9 +1,10 @@
 // Drives Cat Numbers and Sudoku through the labels of their cells and keys.
-import { expect } from "./fixtures";
 import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { getColumn, getRow } from "../../src/engine/grid";
 import { createPuzzleGame } from "../../src/engine/numberPuzzle/game";
+
+import { expect } from "./fixtures";
 
 export const getCell = (app, { grid }, cell) =>
   app.playfield.getByLabel(

@@ -1,6 +1,7 @@
-import { getBoardCell } from "./boardCells";
 import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
+
+import { getBoardCell } from "./boardCells";
 
 /** Continues, on the fake clock, a save of `level` with `fields` replaced in its G. */
 export const continueLevel = async (

@@ -3,9 +3,10 @@ import { mkdir, writeFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import sharp from "sharp";
 
+import { MAX_FONT_SCALE } from "../../src/constants/theme";
+
 import { listViolations, scaleFonts } from "./accessibility";
 import { DEVICES } from "./devices";
-import { MAX_FONT_SCALE } from "../../src/constants/theme";
 
 const OUTPUT_DIRECTORY = "screenshots";
 const SHEET_GAP = 10;

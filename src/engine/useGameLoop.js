@@ -2,10 +2,11 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { useFrameCallback, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { advanceFrame } from "./timestep";
-import { useRenderError } from "./useRenderError";
 import { useFeedback } from "../hooks/useFeedback";
 import { useStableCallback } from "../hooks/useStableCallback";
+
+import { advanceFrame } from "./timestep";
+import { useRenderError } from "./useRenderError";
 
 const NO_CONTROLS = {};
 

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 
+import { useStableCallback } from "../hooks/useStableCallback";
+
 import { canUndoMove, createGameClient } from "./gameClient";
 import { useRenderError } from "./useRenderError";
-import { useStableCallback } from "../hooks/useStableCallback";
 
 /**
  * Runs the boardgame.io game from `createGame(options, contentCursor)` and

@@ -1,8 +1,9 @@
 import { startOfTomorrow } from "date-fns/startOfTomorrow";
 import { useEffect, useState } from "react";
 
-import { useAppStateChange } from "./useAppStateChange";
 import { formatLocalDate } from "../store/dates";
+
+import { useAppStateChange } from "./useAppStateChange";
 
 const getCurrentDate = () => formatLocalDate(Date.now());
 

@@ -1,7 +1,8 @@
 import { useSelector } from "react-redux";
 
-import { useCurrentDate } from "./useCurrentDate";
 import { getStreakLength } from "../store/streak";
+
+import { useCurrentDate } from "./useCurrentDate";
 
 export const useStreakLength = () =>
   getStreakLength(

@@ -49,7 +49,9 @@ const isWorkletBinding = (binding, file) => {
   if (!source.startsWith(".")) {
     return WORKLET_PACKAGES.includes(source);
   }
-  const importedFile = require.resolve(path.resolve(path.dirname(file), source));
+  const importedFile = require.resolve(
+    path.resolve(path.dirname(file), source)
+  );
   const { scope } = parseProgram(readFileSync(importedFile, "utf8"));
   const importedName = binding.path.node.imported.name;
   return isWorkletBinding(scope.getBinding(importedName), importedFile);

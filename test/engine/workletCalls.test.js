@@ -13,7 +13,12 @@ test("no worklet in the app calls a function that is not a worklet", () => {
 test.each([
   ["an animated style", "useAnimatedStyle(() => mixColors())"],
   ["a gesture callback", "Gesture.Tap().onEnd(() => mixColors())"],
-])("the check finds an imported plain function called from %s", (_, statement) => {
-  const sourceText = `import { mixColors } from "./constants/colors"; ${statement}`;
-  expect(listNonWorkletCalls("src/example.js", sourceText)).toEqual(["src/example.js: mixColors"]);
-});
+])(
+  "the check finds an imported plain function called from %s",
+  (_, statement) => {
+    const sourceText = `import { mixColors } from "./constants/colors"; ${statement}`;
+    expect(listNonWorkletCalls("src/example.js", sourceText)).toEqual([
+      "src/example.js: mixColors",
+    ]);
+  }
+);

@@ -1,11 +1,12 @@
+import { createFakeLan } from "../../dev/fakeLanLink";
+import { createPermissionCheck } from "../../src/friends/permissionCheck";
+
 import {
   advanceTime,
   deliverMessages,
   startGuest,
   startHost,
 } from "./support/roomHelpers";
-import { createFakeLan } from "../../dev/fakeLanLink";
-import { createPermissionCheck } from "../../src/friends/permissionCheck";
 
 let lan;
 

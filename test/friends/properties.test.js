@@ -1,7 +1,8 @@
 import fc from "fast-check";
 
-import { advanceTime, startMatch } from "./support/roomHelpers";
 import { GAME_RULES } from "../../src/friends/gameRules";
+
+import { advanceTime, startMatch } from "./support/roomHelpers";
 
 const role = fc.constantFrom("host", "guest");
 const move = fc.integer({ min: -1, max: 9 });

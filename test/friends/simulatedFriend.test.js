@@ -1,3 +1,6 @@
+import { createFakeLan } from "../../dev/fakeLanLink";
+import { createSimulatedFriend } from "../../dev/simulatedFriend";
+
 import {
   acceptGuest,
   advanceTime,
@@ -5,8 +8,6 @@ import {
   startGuest,
   startHost,
 } from "./support/roomHelpers";
-import { createFakeLan } from "../../dev/fakeLanLink";
-import { createSimulatedFriend } from "../../dev/simulatedFriend";
 
 let lan, friend;
 

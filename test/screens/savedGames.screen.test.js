@@ -11,7 +11,9 @@ test.each(GAMES.map((game) => game.id))(
   "the version 1 save of %s continues and is saved again",
   async (gameId) => {
     const key = `savedGame.${gameId}`;
-    const { storage } = await renderApp(`/play/${gameId}`, { records: fixture });
+    const { storage } = await renderApp(`/play/${gameId}`, {
+      records: fixture,
+    });
     await advanceTime(PLAY_MS);
     expect(screen.getByTestId("playfield")).toBeOnTheScreen();
 

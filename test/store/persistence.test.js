@@ -1,4 +1,3 @@
-import { finishSession, launchStore, waitForWrites } from "./support";
 import {
   createBest,
   createLevelProgress,
@@ -13,6 +12,8 @@ import { DEFAULT_STATE } from "../../src/store/reducer";
 import { gameSaved } from "../../src/store/savedGames";
 import { toastHidden } from "../../src/store/transient";
 import { createMemoryStorage } from "../support/memoryStorage";
+
+import { finishSession, launchStore, waitForWrites } from "./support";
 
 const RECORDS = {
   preferences: createPreferences({ playerName: "Mia", playerId: "id" }),

@@ -1,9 +1,10 @@
-import { finishSession, launchStore, waitForWrites } from "./support";
 import { createBest, createSavedGame } from "../../dev/sampleRecords";
 import { scoresReset } from "../../src/store/actions";
 import { selectLatestBestScore } from "../../src/store/bestScores";
 import { savePlayerName } from "../../src/store/thunks";
 import { createMemoryStorage } from "../support/memoryStorage";
+
+import { finishSession, launchStore, waitForWrites } from "./support";
 
 const launchWithBest = (value) =>
   launchStore(

@@ -13,7 +13,13 @@ test("the version 1 fixture holds every record, with a save of all 20 games", ()
 });
 
 test("the version 1 fixture loads whole", async () => {
-  const store = await loadStore({ storage: createMemoryStorage(fixture) }, GAME_IDS);
-  const loadedRecords = Object.keys(records).map((key) => [key, getRecord(store.getState(), key)]);
+  const store = await loadStore(
+    { storage: createMemoryStorage(fixture) },
+    GAME_IDS
+  );
+  const loadedRecords = Object.keys(records).map((key) => [
+    key,
+    getRecord(store.getState(), key),
+  ]);
   expect(Object.fromEntries(loadedRecords)).toEqual(records);
 });

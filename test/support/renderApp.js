@@ -2,10 +2,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
-import { createMemoryStorage } from "./memoryStorage";
 import { createFakeLan } from "../../dev/fakeLanLink";
 import { createFakeNetwork } from "../../dev/fakeNetwork";
 import AppProviders from "../../src/AppProviders";
+
+import { createMemoryStorage } from "./memoryStorage";
 
 const createBackButton = () => {
   const subscribers = [];

@@ -2,8 +2,9 @@ import { memo, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
-import { FACET_AREA_SIZE, FACET_PATHS } from "./facets";
 import { COLORS, mixColors } from "../../constants/colors";
+
+import { FACET_AREA_SIZE, FACET_PATHS } from "./facets";
 
 const GRADIENT_END_COLORS = {
   [COLORS.coral]: COLORS.pink,

@@ -10,7 +10,10 @@ const formatEllipse = (x, y, radiusX, radiusY) => {
 // One path draws both eyes, because a board can hold dozens of faces.
 const renderEyePair = (x, y, radiusX, radiusY, fill) => (
   <Path
-    d={formatEllipse(x - 12, y, radiusX, radiusY) + formatEllipse(x + 12, y, radiusX, radiusY)}
+    d={
+      formatEllipse(x - 12, y, radiusX, radiusY) +
+      formatEllipse(x + 12, y, radiusX, radiusY)
+    }
     fill={fill}
     stroke="none"
   />

@@ -1,7 +1,8 @@
 import { Ellipse, G, Path } from "react-native-svg";
 
-import { EXPRESSIONS } from "./features";
 import { COLORS } from "../../constants/colors";
+
+import { EXPRESSIONS } from "./features";
 
 /** A square viewBox that fits the face, crown included. */
 export const CAT_FACE_VIEW_BOX = "-36 -41 72 72";

@@ -2,8 +2,9 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { ICONS } from "./paths";
 import { COLORS } from "../../constants/colors";
+
+import { ICONS } from "./paths";
 
 const Icon = ({ name, size = 22, color = COLORS.outline }) => {
   const { d, fill } = ICONS[name];

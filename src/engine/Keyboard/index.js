@@ -3,12 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { findKey, getKeyboardHeight, listKeys } from "./geometry";
-import KeyboardKey from "./KeyboardKey";
-import KeyPreview from "./KeyPreview";
 import { COLORS } from "../../constants/colors";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { useTouchGesture } from "../useTouchGesture";
+
+import { findKey, getKeyboardHeight, listKeys } from "./geometry";
+import KeyboardKey from "./KeyboardKey";
+import KeyPreview from "./KeyPreview";
 
 /**
  * The keyboard of the word games. It calls `onKeyPress(name)` when any finger

@@ -1,7 +1,6 @@
 import { startTransition, useRef } from "react";
 import { StyleSheet } from "react-native";
 
-import { getPlayerName, getRoundStatus } from "./status";
 import Button from "../../components/Button";
 import FinishButton from "../../components/FinishButton";
 import FloatingLabels from "../../components/FloatingLabels";
@@ -13,6 +12,8 @@ import { formatMessage } from "../../i18n";
 import { COMPUTER_NUMBER, createLineGame, getTurnNumber } from "../lineGame";
 import LineGameView from "../LineGameView";
 import { useTurnBasedGame } from "../useTurnBasedGame";
+
+import { getPlayerName, getRoundStatus } from "./status";
 
 const COMPUTER_DELAY_MS = 650;
 const PLAYER_NUMBERS = [1, 2];

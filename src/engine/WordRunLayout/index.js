@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import RoundCard from "./RoundCard";
 import FinishButton from "../../components/FinishButton";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -9,6 +8,8 @@ import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import Keyboard from "../Keyboard";
 import PlayfieldLayout from "../PlayfieldLayout";
+
+import RoundCard from "./RoundCard";
 
 // Keeps a tap that was meant for a key from reaching the Next word button.
 const ROUND_CARD_DELAY_MS = 600;
@@ -71,12 +72,14 @@ const WordRunLayout = ({
   const controls = (
     <>
       <View style={hasRoundCard && styles.hidden}>{legend}</View>
-      <View collapsable={false} style={guardStyle}><Keyboard
-        {...keyboardProps}
-        width={layout.controlsWidth}
-        keyHeight={layout.keyHeight}
-        isHidden={hasRoundCard}
-      /></View>
+      <View collapsable={false} style={guardStyle}>
+        <Keyboard
+          {...keyboardProps}
+          width={layout.controlsWidth}
+          keyHeight={layout.keyHeight}
+          isHidden={hasRoundCard}
+        />
+      </View>
       {hasRoundCard && (
         <RoundCard
           gameId={gameId}

@@ -1,16 +1,17 @@
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Cell from "./Cell";
-import CompletionFlash from "./CompletionFlash";
-import { getCandidates } from "./constraints";
-import HintLayer from "./HintLayer";
-import SelectionRing from "./SelectionRing";
 import Deferred from "../../components/Deferred";
 import Panel from "../../components/Panel";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import Cell from "./Cell";
+import CompletionFlash from "./CompletionFlash";
+import { getCandidates } from "./constraints";
+import HintLayer from "./HintLayer";
+import SelectionRing from "./SelectionRing";
 
 const PADDING_RATIO = 0.014;
 

@@ -1,13 +1,14 @@
 import { memo, useState } from "react";
 import Animated from "react-native-reanimated";
 
-import { listValues } from "./masks";
-import Notes from "./Notes";
 import GestureCell from "../../components/GestureCell";
 import { usePulse } from "../../hooks/usePulse";
 import { formatMessage } from "../../i18n";
 import { getCellFrame } from "../cellGeometry";
 import { getColumn, getRow } from "../grid";
+
+import { listValues } from "./masks";
+import Notes from "./Notes";
 
 const PULSE_SCALE = 1.4;
 

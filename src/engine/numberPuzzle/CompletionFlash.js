@@ -8,9 +8,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { Path } from "react-native-svg";
 
+import { COLORS } from "../../constants/colors";
+
 import BoardLayer from "./BoardLayer";
 import { getCellOrigin, getOutlinePath, getStarPath } from "./geometry";
-import { COLORS } from "../../constants/colors";
 
 const FADE_TIMING = { duration: 900, easing: Easing.in(Easing.quad) };
 

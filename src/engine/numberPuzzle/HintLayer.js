@@ -1,12 +1,13 @@
 import { memo } from "react";
 import { G, Path } from "react-native-svg";
 
-import BoardLayer from "./BoardLayer";
-import { getOutlinePath, getStarPath } from "./geometry";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 import { getCellCenter } from "../cellGeometry";
 import { listIndexes } from "../grid";
+
+import BoardLayer from "./BoardLayer";
+import { getOutlinePath, getStarPath } from "./geometry";
 
 // More dashed cells than this would hide the pattern of an elimination.
 const MAX_DASHED_CELL_COUNT = 4;

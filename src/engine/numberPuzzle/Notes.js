@@ -1,11 +1,12 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getNoteSlot } from "./geometry";
-import { hasValue, listValues } from "./masks";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
+
+import { getNoteSlot } from "./geometry";
+import { hasValue, listValues } from "./masks";
 
 const MAX_ENLARGED_COUNT = 2;
 

@@ -2,10 +2,6 @@ import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import Board, { getBoardMetrics } from "./Board";
-import { getCoachProps } from "./coach";
-import Controls, { getControlsHeight, HintKey } from "./Controls";
-import { useNumberPuzzle } from "./useNumberPuzzle";
 import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
@@ -21,6 +17,11 @@ import { formatMessage } from "../../i18n";
 import { getCellCenter } from "../cellGeometry";
 import { getPlayfieldLayout } from "../layout";
 import PlayfieldLayout from "../PlayfieldLayout";
+
+import Board, { getBoardMetrics } from "./Board";
+import { getCoachProps } from "./coach";
+import Controls, { getControlsHeight, HintKey } from "./Controls";
+import { useNumberPuzzle } from "./useNumberPuzzle";
 
 // HintKey narrows the coach message, which then needs a fourth line.
 const EXTRA_LINE_HEIGHT = 12;

@@ -1,7 +1,8 @@
+import { formatMessage } from "../../i18n";
+
 import { countEmptyCells, hasConflict } from "./constraints";
 import { listValues } from "./masks";
 import { TUTORIAL_STEP_COUNT } from "./useNumberPuzzle";
-import { formatMessage } from "../../i18n";
 
 const describeHint = (gameId, hint, values) => {
   const { technique, units, valueMask, usesEliminations, targetCell } = hint;

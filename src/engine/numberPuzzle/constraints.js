@@ -1,5 +1,6 @@
-import { getRangeMask, getValueMask } from "./masks";
 import { listIndexes } from "../grid";
+
+import { getRangeMask, getValueMask } from "./masks";
 
 /**
  * Describes a number puzzle's rules. A unit `{ kind, cells }` of N cells holds

@@ -1,5 +1,10 @@
 import { useMemo, useState } from "react";
 
+import { HINT_PENALTY_MS } from "../../constants/games";
+import { useFeedback } from "../../hooks/useFeedback";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { useTurnBasedGame } from "../useTurnBasedGame";
+
 import {
   countCells,
   countEmptyCells,
@@ -14,10 +19,6 @@ import {
   isEditable,
 } from "./game";
 import { findHint } from "./hints";
-import { HINT_PENALTY_MS } from "../../constants/games";
-import { useFeedback } from "../../hooks/useFeedback";
-import { useStableCallback } from "../../hooks/useStableCallback";
-import { useTurnBasedGame } from "../useTurnBasedGame";
 
 export const TUTORIAL_STEP_COUNT = 3;
 

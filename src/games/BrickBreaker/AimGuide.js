@@ -3,8 +3,9 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { G, Path } from "react-native-svg";
 
-import { getAimAngle } from "./game";
 import { COLORS } from "../../constants/colors";
+
+import { getAimAngle } from "./game";
 
 // In game units. The drawing is centred on the ball, so that it rotates about it.
 const WIDTH = 10;

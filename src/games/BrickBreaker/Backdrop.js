@@ -2,12 +2,13 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { COURT } from "./bricks";
 import Panel from "../../components/Panel";
 import { COLORS } from "../../constants/colors";
 import DragZone from "../../engine/DragZone";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import { COURT } from "./bricks";
 
 const SKY_COLORS = [COLORS.blue, COLORS.purple, COLORS.teal];
 const SPARKLE_CENTERS = ["9 8", "92 7", "47 6", "14 98", "60 104", "95 84"];

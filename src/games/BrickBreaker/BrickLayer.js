@@ -1,6 +1,8 @@
 import { memo } from "react";
 import Svg, { G, Path } from "react-native-svg";
 
+import { COLORS } from "../../constants/colors";
+
 import {
   BRICK_HEIGHT,
   BRICK_WIDTH,
@@ -10,7 +12,6 @@ import {
   getInitialHitPoints,
   UNBREAKABLE,
 } from "./bricks";
-import { COLORS } from "../../constants/colors";
 
 const CORNER = 1.6;
 const INSET = 0.4;

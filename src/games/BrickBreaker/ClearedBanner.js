@@ -1,12 +1,13 @@
 import { StyleSheet } from "react-native";
 
-import { STAGE_POINTS } from "./game";
 import Mascot from "../../components/Mascot";
 import Panel from "../../components/Panel";
 import PopIn from "../../components/PopIn";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatMessage } from "../../i18n";
+
+import { STAGE_POINTS } from "./game";
 
 const ClearedBanner = ({ scale }) => {
   const message = formatMessage("games.brickbreaker.cleared");

@@ -1,16 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import AimGuide from "./AimGuide";
-import Backdrop from "./Backdrop";
-import BallLayer from "./BallLayer";
-import BrickLayer from "./BrickLayer";
-import { COURT } from "./bricks";
-import ClearedBanner from "./ClearedBanner";
-import * as rules from "./game";
-import { POWER_UP_COLORS } from "./PowerUpIcon";
-import PowerUpLayer from "./PowerUpLayer";
-import StatusHeader from "./StatusHeader";
 import FloatingLabels from "../../components/FloatingLabels";
 import PopIn from "../../components/PopIn";
 import { COLORS } from "../../constants/colors";
@@ -24,6 +14,16 @@ import { usePaddleGesture } from "../../engine/usePaddleGesture";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
 import { formatMessage } from "../../i18n";
+import AimGuide from "./AimGuide";
+import Backdrop from "./Backdrop";
+import BallLayer from "./BallLayer";
+import BrickLayer from "./BrickLayer";
+import { COURT } from "./bricks";
+import ClearedBanner from "./ClearedBanner";
+import * as rules from "./game";
+import { POWER_UP_COLORS } from "./PowerUpIcon";
+import PowerUpLayer from "./PowerUpLayer";
+import StatusHeader from "./StatusHeader";
 
 const ZONE_RANGE = { min: 22, max: 40 };
 const LABEL_MARGIN = 60;

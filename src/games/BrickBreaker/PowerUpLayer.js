@@ -5,9 +5,10 @@ import Animated, {
   useDerivedValue,
 } from "react-native-reanimated";
 
+import { COLORS } from "../../constants/colors";
+
 import PowerUpIcon, { POWER_UP_COLORS } from "./PowerUpIcon";
 import { EFFECT_STEPS, POWER_UP_RADIUS } from "./powerUps";
-import { COLORS } from "../../constants/colors";
 
 const SWAY_RADIANS = 0.25;
 const SWAY_PERIOD_UNITS = 7;

@@ -1,9 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getMultiplier } from "./damage";
-import { INITIAL_LIFE_COUNT } from "./game";
-import { STAGES } from "./stages";
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
 import PopOnChange from "../../components/PopOnChange";
@@ -12,6 +9,10 @@ import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatMessage } from "../../i18n";
+
+import { getMultiplier } from "./damage";
+import { INITIAL_LIFE_COUNT } from "./game";
+import { STAGES } from "./stages";
 
 const Lives = memo(function Lives({ lifeCount, size }) {
   const label = formatMessage("games.brickbreaker.lives", { count: lifeCount });

@@ -1,7 +1,5 @@
 "worklet";
 
-import { appendBrickShapes, COURT } from "./bricks";
-import { damageBrick } from "./damage";
 import { COLORS } from "../../constants/colors";
 import { createBox, moveBall } from "../../engine/collision";
 import { emitFeedback } from "../../engine/events";
@@ -14,6 +12,9 @@ import {
 } from "../../engine/paddle";
 import { emitParticles } from "../../engine/particles";
 import { STEP_SECONDS } from "../../engine/timestep";
+
+import { appendBrickShapes, COURT } from "./bricks";
+import { damageBrick } from "./damage";
 
 const MIN_ANGLE_FROM_HORIZONTAL = (18 * Math.PI) / 180;
 const BASE_SPEED = 84;

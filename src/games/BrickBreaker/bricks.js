@@ -1,9 +1,10 @@
 "worklet";
 
-import { STAGES } from "./stages";
 import { COLORS } from "../../constants/colors";
 import { createBox } from "../../engine/collision";
 import { getCellIndex, getColumn, getRow } from "../../engine/grid";
+
+import { STAGES } from "./stages";
 
 // Lengths are in game units.
 export const COURT = { width: 104, height: 150 };

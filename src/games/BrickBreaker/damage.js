@@ -1,11 +1,12 @@
 "worklet";
 
-import { getBrickCenter, getBrickColor } from "./bricks";
-import { dropPowerUp } from "./powerUps";
 import { advanceTail, resetTail } from "../../engine/BallTrail/tail";
 import { addScore, emitEvent, emitFeedback } from "../../engine/events";
 import { emitParticles } from "../../engine/particles";
 import { convertMsToSteps, STEP_SECONDS } from "../../engine/timestep";
+
+import { getBrickCenter, getBrickColor } from "./bricks";
+import { dropPowerUp } from "./powerUps";
 
 const BRICK_POINTS = 10;
 const COMBO_PER_MULTIPLIER = 5;

@@ -1,15 +1,5 @@
 "worklet";
 
-import { advanceBalls, getBallSpeed } from "./balls";
-import { countBricks, COURT, createBricks } from "./bricks";
-import { advanceAssist } from "./damage";
-import {
-  advancePowerUps,
-  createPowerUpFields,
-  PADDLE_HALF_WIDTH,
-  resizePaddle,
-} from "./powerUps";
-import { STAGES } from "./stages";
 import { resetTail } from "../../engine/BallTrail/tail";
 import {
   addScore,
@@ -28,6 +18,17 @@ import {
 } from "../../engine/paddle";
 import { advanceParticles, createParticlePool } from "../../engine/particles";
 import { convertMsToSteps } from "../../engine/timestep";
+
+import { advanceBalls, getBallSpeed } from "./balls";
+import { countBricks, COURT, createBricks } from "./bricks";
+import { advanceAssist } from "./damage";
+import {
+  advancePowerUps,
+  createPowerUpFields,
+  PADDLE_HALF_WIDTH,
+  resizePaddle,
+} from "./powerUps";
+import { STAGES } from "./stages";
 
 /** The `x` that the finger asks for, or null before its first touch. */
 export const INITIAL_CONTROLS = { targetX: null };

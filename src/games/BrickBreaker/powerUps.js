@@ -1,6 +1,5 @@
 "worklet";
 
-import { COURT } from "./bricks";
 import { emitEvent, emitFeedback } from "../../engine/events";
 import {
   clampValue,
@@ -10,6 +9,8 @@ import {
 } from "../../engine/paddle";
 import { getRandomNumber } from "../../engine/random";
 import { convertMsToSteps, STEP_SECONDS } from "../../engine/timestep";
+
+import { COURT } from "./bricks";
 
 export const POWER_UP_RADIUS = 5;
 export const MAX_BALL_COUNT = 5;

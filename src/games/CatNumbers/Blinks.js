@@ -7,10 +7,11 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
-import { Eyelids } from "./Cat";
-import { PIECE_VIEW_BOX } from "./CatPiece";
 import { getCellOrigin } from "../../engine/numberPuzzle/geometry";
 import { useStableCallback } from "../../hooks/useStableCallback";
+
+import { Eyelids } from "./Cat";
+import { PIECE_VIEW_BOX } from "./CatPiece";
 
 const BLINK_DURATION_MS = 150;
 // The periods differ so that the cats do not blink together.

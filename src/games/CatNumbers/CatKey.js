@@ -1,10 +1,11 @@
 import { memo } from "react";
 import Svg from "react-native-svg";
 
-import Cat from "./Cat";
 import { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
+
+import Cat from "./Cat";
 
 const CatKey = ({ value, width, height, isNotesMode }) => {
   const faceSize = Math.min(width - 8, height * 0.52);

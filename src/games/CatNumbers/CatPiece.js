@@ -2,10 +2,11 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
-import Cat from "./Cat";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { getStarPath } from "../../engine/numberPuzzle/geometry";
+
+import Cat from "./Cat";
 
 // One cell in the cat's coordinates: the face is up and left, beside its number badge.
 const VIEW_BOX = { left: -42, top: -46, size: 94 };

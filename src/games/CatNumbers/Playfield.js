@@ -1,8 +1,3 @@
-import Baskets from "./Baskets";
-import Blinks from "./Blinks";
-import CatKey from "./CatKey";
-import CatPiece from "./CatPiece";
-import { createPuzzle } from "./game";
 import {
   hasConflict,
   isUnitComplete,
@@ -10,6 +5,12 @@ import {
 import { isEditable } from "../../engine/numberPuzzle/game";
 import NumberPuzzle from "../../engine/numberPuzzle/NumberPuzzle";
 import { formatMessage } from "../../i18n";
+
+import Baskets from "./Baskets";
+import Blinks from "./Blinks";
+import CatKey from "./CatKey";
+import CatPiece from "./CatPiece";
+import { createPuzzle } from "./game";
 
 const getPieceStatus = (puzzle, values, cell) => {
   if (hasConflict(puzzle, values, cell)) {

@@ -1,7 +1,8 @@
-import LEVELS from "./levels.json";
-import { createBasketConstraints, GRADE_TECHNIQUES } from "./solver";
 import { createPuzzleGame } from "../../engine/numberPuzzle/game";
 import { selectSymmetryMapping, transformCells } from "../../engine/symmetry";
+
+import LEVELS from "./levels.json";
+import { createBasketConstraints, GRADE_TECHNIQUES } from "./solver";
 
 /** Returns `level`, rotated or reflected by `seed`. */
 export const createPuzzle = ({ level, seed }) => {

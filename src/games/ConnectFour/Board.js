@@ -2,14 +2,15 @@ import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
+import Icon from "../../components/Icon";
+import PopIn from "../../components/PopIn";
+import { COLORS } from "../../constants/colors";
+
 import Columns from "./Columns";
 import { DiscPaths } from "./Disc";
 import FallingDisc, { getFallDurationMs } from "./FallingDisc";
 import { FrameBack, FrameFace } from "./Frame";
 import { CELL_SIZE, getCellPoint, VIEW_BOX, VIEW_WIDTH } from "./geometry";
-import Icon from "../../components/Icon";
-import PopIn from "../../components/PopIn";
-import { COLORS } from "../../constants/colors";
 
 const PLAYER_NUMBERS = [1, 2];
 const WINNING_MARKER_INTERVAL_MS = 90;

@@ -1,12 +1,13 @@
 import { memo, useDeferredValue, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import GestureCell from "../../components/GestureCell";
+import { listIndexes } from "../../engine/grid";
+
 import Disc, { DISC_SIZE } from "./Disc";
 import { CELL_SIZE, FRAME, getCellPoint, getColumnX, LANE_Y } from "./geometry";
 import { getColumnLabel, listColumnDiscs } from "./labels";
 import { getLandingCell, GRID } from "./rules";
-import GestureCell from "../../components/GestureCell";
-import { listIndexes } from "../../engine/grid";
 
 const COLUMNS = listIndexes(GRID.columnCount);
 const CENTER_COLUMN = 3;

@@ -1,8 +1,9 @@
 import { memo } from "react";
 import Svg, { G, Path } from "react-native-svg";
 
-import { formatCircles, HOLE_RADIUS } from "./geometry";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
+
+import { formatCircles, HOLE_RADIUS } from "./geometry";
 
 /** The side of a Disc's square, in drawing units. */
 export const DISC_SIZE = 42;

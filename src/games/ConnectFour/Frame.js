@@ -1,6 +1,9 @@
 import { memo } from "react";
 import Svg, { G, Path, Rect } from "react-native-svg";
 
+import { COLORS, mixColors } from "../../constants/colors";
+import { useTheme } from "../../hooks/useTheme";
+
 import {
   formatCircles,
   FRAME,
@@ -9,8 +12,6 @@ import {
   VIEW_BOX,
 } from "./geometry";
 import { createBoard } from "./rules";
-import { COLORS, mixColors } from "../../constants/colors";
-import { useTheme } from "../../hooks/useTheme";
 
 const { x, y, width, height, rx } = FRAME;
 const HOLE_POINTS = createBoard().map((_, cell) => getCellPoint(cell));

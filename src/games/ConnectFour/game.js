@@ -1,6 +1,7 @@
+import { createLineGame, HUMAN_NUMBER } from "../../engine/lineGame";
+
 import { selectColumn } from "./bot";
 import * as rules from "./rules";
-import { createLineGame, HUMAN_NUMBER } from "../../engine/lineGame";
 
 const ROUND_POINTS = { win: 100, draw: 40, lose: 0 };
 const POINTS_PER_UNUSED_DISC = 20;

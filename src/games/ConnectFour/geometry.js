@@ -1,6 +1,7 @@
-import { GRID } from "./rules";
 import { formatEllipse } from "../../components/Drawing/layers";
 import { getColumn, getRow } from "../../engine/grid";
+
+import { GRID } from "./rules";
 
 // Lengths are in drawing units, which a board scales by `width / VIEW_WIDTH`.
 export const CELL_SIZE = 48;

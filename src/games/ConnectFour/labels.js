@@ -1,6 +1,7 @@
-import { GRID } from "./rules";
 import { getColumn } from "../../engine/grid";
 import { formatMessage } from "../../i18n";
+
+import { GRID } from "./rules";
 
 export const getPieceName = (playerNumber) =>
   formatMessage(`games.connect4.pieces.${playerNumber}`);

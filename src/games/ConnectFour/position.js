@@ -1,5 +1,6 @@
-import { GRID, LINES } from "./rules";
 import { getColumn, getRow, listIndexes } from "../../engine/grid";
+
+import { GRID, LINES } from "./rules";
 
 // The search addresses a disc by slot, `column * 8 + height`, with height 0 at
 // the bottom. Side 0 moves when the number of empty cells is even, so it is the

@@ -2,13 +2,14 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { INITIAL_CONTROLS } from "./game";
 import { createStroke } from "../../components/Drawing/layers";
 import { ICONS } from "../../components/Icon/paths";
 import Key from "../../components/Key";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
+
+import { INITIAL_CONTROLS } from "./game";
 
 const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 const MIN_CAPTIONED_SIZE = 60;

@@ -3,8 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
 
-import CommandKey from "./CommandKey";
-import { useKeypadGesture } from "./useKeypadGesture";
 import Drawing from "../../components/Drawing";
 import {
   createFill,
@@ -14,6 +12,9 @@ import {
   formatEllipsePair,
 } from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
+
+import CommandKey from "./CommandKey";
+import { useKeypadGesture } from "./useKeypadGesture";
 
 /** The width of every pad in drawing units. */
 export const PAD_WIDTH = 360;

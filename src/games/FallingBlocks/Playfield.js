@@ -3,12 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
-import * as rules from "./game";
-import Keypad, { PAD_WIDTH, PADS } from "./Keypad";
-import SideColumn from "./SideColumn";
-import { useWellGesture } from "./useWellGesture";
-import { COLUMN_COUNT, ROW_COUNT } from "./well";
-import WellView from "./WellView";
 import BoardBanner from "../../components/BoardBanner";
 import FloatingLabels from "../../components/FloatingLabels";
 import Panel from "../../components/Panel";
@@ -21,6 +15,13 @@ import { useGameLoop } from "../../engine/useGameLoop";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useShake } from "../../hooks/useShake";
 import { formatMessage } from "../../i18n";
+
+import * as rules from "./game";
+import Keypad, { PAD_WIDTH, PADS } from "./Keypad";
+import SideColumn from "./SideColumn";
+import { useWellGesture } from "./useWellGesture";
+import { COLUMN_COUNT, ROW_COUNT } from "./well";
+import WellView from "./WellView";
 
 const SIDE_COLUMN_CELLS = 3.4;
 const MARGIN_CELLS = 0.45;

@@ -2,7 +2,6 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
-import { WELL_VIEW_BOX } from "./tilePaths";
 import Drawing from "../../components/Drawing";
 import {
   createFill,
@@ -11,6 +10,8 @@ import {
 } from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
+
+import { WELL_VIEW_BOX } from "./tilePaths";
 
 /** From the top of the sky to the horizon. */
 export const SKY_COLORS = [

@@ -2,9 +2,6 @@ import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
-import { SKY_COLORS } from "./Scenery";
-import { getSpeed, GOAL_LINE_COUNT } from "./scoring";
-import { PiecePreview } from "./Tiles";
 import CatFace from "../../components/CatFace";
 import Drawing from "../../components/Drawing";
 import {
@@ -20,6 +17,10 @@ import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { formatMessage } from "../../i18n";
+
+import { SKY_COLORS } from "./Scenery";
+import { getSpeed, GOAL_LINE_COUNT } from "./scoring";
+import { PiecePreview } from "./Tiles";
 
 const RING_PATH = "M50 11a39 39 0 0 1 0 78a39 39 0 0 1 0-78";
 const RING_LENGTH = 2 * Math.PI * 39;

@@ -5,6 +5,9 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { G, Path } from "react-native-svg";
 
+import Drawing from "../../components/Drawing";
+import { COLORS } from "../../constants/colors";
+
 import { TILE_COLORS } from "./effects";
 import {
   getCollapseLag,
@@ -13,8 +16,6 @@ import {
   listPreviewCells,
   listStackCells,
 } from "./tilePaths";
-import Drawing from "../../components/Drawing";
-import { COLORS } from "../../constants/colors";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

@@ -8,15 +8,16 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
+import Deferred from "../../components/Deferred";
+import { COLORS } from "../../constants/colors";
+import { OUTLINE_WIDTH } from "../../constants/theme";
+import { listIndexes } from "../../engine/grid";
+
 import { CLEAR_STEPS, TRAIL_STEPS } from "./effects";
 import Scenery, { SKY_COLORS } from "./Scenery";
 import { getGuidePath, WELL_VIEW_BOX } from "./tilePaths";
 import { FallingTiles, StackTiles } from "./Tiles";
 import { getBoxSize } from "./well";
-import Deferred from "../../components/Deferred";
-import { COLORS } from "../../constants/colors";
-import { OUTLINE_WIDTH } from "../../constants/theme";
-import { listIndexes } from "../../engine/grid";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

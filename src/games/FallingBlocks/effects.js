@@ -1,6 +1,5 @@
 "worklet";
 
-import { COLUMN_COUNT, listPieceCells } from "./well";
 import { COLORS } from "../../constants/colors";
 import {
   advanceParticles,
@@ -8,6 +7,8 @@ import {
   emitParticles,
 } from "../../engine/particles";
 import { convertMsToSteps } from "../../engine/timestep";
+
+import { COLUMN_COUNT, listPieceCells } from "./well";
 
 // `state.effects` holds what only the drawing reads. Lengths are in cells.
 

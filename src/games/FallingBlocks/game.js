@@ -1,6 +1,16 @@
 "worklet";
 
 import {
+  addScore,
+  createBaseState,
+  emitEvent,
+  emitFeedback,
+  endGame,
+} from "../../engine/events";
+import { shuffleItems } from "../../engine/random";
+import { convertMsToSteps } from "../../engine/timestep";
+
+import {
   advanceEffects,
   CLEAR_STEPS,
   createEffectFields,
@@ -31,15 +41,6 @@ import {
   ROW_COUNT,
   translatePiece,
 } from "./well";
-import {
-  addScore,
-  createBaseState,
-  emitEvent,
-  emitFeedback,
-  endGame,
-} from "../../engine/events";
-import { shuffleItems } from "../../engine/random";
-import { convertMsToSteps } from "../../engine/timestep";
 
 export const PREVIEW_COUNT = 3;
 /** A command repeats while the control of the same name is true. */

@@ -1,5 +1,7 @@
 "worklet";
 
+import { listIndexes } from "../../engine/grid";
+
 import { CLEAR_STEPS } from "./effects";
 import {
   COLUMN_COUNT,
@@ -9,7 +11,6 @@ import {
   listPieceCells,
   ROW_COUNT,
 } from "./well";
-import { listIndexes } from "../../engine/grid";
 
 /** The side of a tile in SVG units. Every path below is relative to a tile's corner. */
 const TILE_UNITS = 20;

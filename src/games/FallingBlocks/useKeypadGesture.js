@@ -1,8 +1,9 @@
 import { useMemo } from "react";
 import { useSharedValue } from "react-native-reanimated";
 
-import { INITIAL_CONTROLS } from "./game";
 import { useTouchGesture } from "../../engine/useTouchGesture";
+
+import { INITIAL_CONTROLS } from "./game";
 
 /**
  * Returns a gesture for `pad`, drawn at `scale` points a unit. Each finger sends

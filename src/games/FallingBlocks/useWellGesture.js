@@ -1,9 +1,10 @@
 import { useMemo } from "react";
 import { useSharedValue } from "react-native-reanimated";
 
-import { createSwipe, endSwipe, moveSwipe } from "./swipe";
 import { STEP_MS } from "../../engine/timestep";
 import { useTouchGesture } from "../../engine/useTouchGesture";
+
+import { createSwipe, endSwipe, moveSwipe } from "./swipe";
 
 /** Each finger has its own swipe, so one can slide the piece while another taps. */
 export const useWellGesture = (state, sendCommand, cellSize) => {

@@ -1,15 +1,16 @@
 import { StyleSheet } from "react-native";
 
+import Panel from "../../components/Panel";
+import { COLORS } from "../../constants/colors";
+import { listIndexes } from "../../engine/grid";
+import { useTheme } from "../../hooks/useTheme";
+
 import Cursor from "./Cursor";
 import { WORD_LENGTH } from "./dictionary";
 import EmptyCells from "./EmptyCells";
 import { getKnownLetters, MAX_GUESS_COUNT } from "./game";
 import { getCellSize } from "./geometry";
 import Row from "./Row";
-import Panel from "../../components/Panel";
-import { COLORS } from "../../constants/colors";
-import { listIndexes } from "../../engine/grid";
-import { useTheme } from "../../hooks/useTheme";
 
 /** `reveal` is the result of `useReveal`. `shakeStyle` moves the row being typed. */
 const Board = ({ G, reveal, isDraftRejected, width, shakeStyle }) => {

@@ -1,9 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import AnimatedTile from "./AnimatedTile";
-import { getCellOffset } from "./geometry";
-import { formatGameMessage, getLetterLabel } from "./messages";
 import LetterStateBadge, {
   LETTER_STATE_COLORS,
 } from "../../components/LetterStateBadge";
@@ -12,6 +9,10 @@ import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import AnimatedTile from "./AnimatedTile";
+import { getCellOffset } from "./geometry";
+import { formatGameMessage, getLetterLabel } from "./messages";
 
 const MIN_BADGE_SIZE = 13;
 

@@ -7,10 +7,11 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
-import { getCellOffset } from "./geometry";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
 import Deferred from "../../components/Deferred";
 import { useTheme } from "../../hooks/useTheme";
+
+import { getCellOffset } from "./geometry";
 
 const SLIDE_SPRING = { damping: 20, stiffness: 480, mass: 0.6 };
 

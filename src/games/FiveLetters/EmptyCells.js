@@ -2,12 +2,13 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { WORD_LENGTH } from "./dictionary";
-import { MAX_GUESS_COUNT } from "./game";
-import { BOARD_SIZE, getCellOffset } from "./geometry";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
+
+import { WORD_LENGTH } from "./dictionary";
+import { MAX_GUESS_COUNT } from "./game";
+import { BOARD_SIZE, getCellOffset } from "./geometry";
 
 // Relative paths from the top left corner of a cell of CELL_UNITS.
 const CELL_UNITS = 100;

@@ -1,12 +1,13 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatGameMessage } from "./messages";
 import LetterStateBadge, {
   LETTER_STATE_COLORS,
 } from "../../components/LetterStateBadge";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
+
+import { formatGameMessage } from "./messages";
 
 export const LEGEND_HEIGHT = 30;
 

@@ -1,5 +1,15 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 
+import FloatingLabels from "../../components/FloatingLabels";
+import { COLORS } from "../../constants/colors";
+import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
+import WordRunLayout from "../../engine/WordRunLayout";
+import { useWordRunLayout } from "../../engine/WordRunLayout/layout";
+import { useFeedback } from "../../hooks/useFeedback";
+import { useShake } from "../../hooks/useShake";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { formatMessage } from "../../i18n";
+
 import Board from "./Board";
 import { WORD_LENGTH } from "./dictionary";
 import {
@@ -13,15 +23,6 @@ import { BOARD_SIZE, getCellOffset, getCellSize } from "./geometry";
 import Legend, { LEGEND_HEIGHT } from "./Legend";
 import { getKeyLabel, getStatus } from "./messages";
 import { useReveal } from "./useReveal";
-import FloatingLabels from "../../components/FloatingLabels";
-import { COLORS } from "../../constants/colors";
-import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
-import WordRunLayout from "../../engine/WordRunLayout";
-import { useWordRunLayout } from "../../engine/WordRunLayout/layout";
-import { useFeedback } from "../../hooks/useFeedback";
-import { useShake } from "../../hooks/useShake";
-import { useStableCallback } from "../../hooks/useStableCallback";
-import { formatMessage } from "../../i18n";
 
 const Playfield = (props) => {
   const playFeedback = useFeedback();

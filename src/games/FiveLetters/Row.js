@@ -2,11 +2,12 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { listIndexes } from "../../engine/grid";
+
 import Cell from "./Cell";
 import { WORD_LENGTH } from "./dictionary";
 import { scoreGuess } from "./game";
 import { getCellOffset } from "./geometry";
-import { listIndexes } from "../../engine/grid";
 
 /**
  * A guess, if `answer` is set, or else the draft. The first `revealedCount` tiles

@@ -1,8 +1,9 @@
 import { INVALID_MOVE } from "boardgame.io/core";
 
+import { createWordRun, isLetter, solveWord } from "../../engine/wordRun";
+
 import ANSWERS from "./answers.json";
 import { isAcceptedGuess, WORD_LENGTH } from "./dictionary";
-import { createWordRun, isLetter, solveWord } from "../../engine/wordRun";
 
 /** The points for a word, indexed by the guess that solves it. */
 export const GUESS_POINTS = [100, 80, 60, 40, 20, 10];

@@ -1,6 +1,7 @@
+import { OUTLINE_WIDTH } from "../../constants/theme";
+
 import { WORD_LENGTH } from "./dictionary";
 import { MAX_GUESS_COUNT } from "./game";
-import { OUTLINE_WIDTH } from "../../constants/theme";
 
 // Lengths in units of one cell.
 export const CELL_GAP = 0.12;

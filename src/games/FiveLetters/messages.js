@@ -1,7 +1,8 @@
-import { WORD_LENGTH } from "./dictionary";
-import { GUESS_POINTS, MAX_GUESS_COUNT, scoreGuess } from "./game";
 import { isLetter } from "../../engine/wordRun";
 import { formatMessage } from "../../i18n";
+
+import { WORD_LENGTH } from "./dictionary";
+import { GUESS_POINTS, MAX_GUESS_COUNT, scoreGuess } from "./game";
 
 export const formatGameMessage = (key, values) =>
   formatMessage(`games.fiveletters.${key}`, values);

@@ -1,9 +1,10 @@
 import { useState } from "react";
 
-import { WORD_LENGTH } from "./dictionary";
-import { LETTER_REVEAL_MS, scoreGuess } from "./game";
 import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
+
+import { WORD_LENGTH } from "./dictionary";
+import { LETTER_REVEAL_MS, scoreGuess } from "./game";
 
 const STATE_FEEDBACK = { absent: "flip", present: "move", correct: "collect" };
 

@@ -1,9 +1,6 @@
 import { memo, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 
-import Cells, { BOARD_UNITS, GAP_UNITS } from "./Cells";
-import { GRID } from "./game";
-import Tile from "./Tile";
 import FloatingLabels from "../../components/FloatingLabels";
 import Panel from "../../components/Panel";
 import { OUTLINE_WIDTH } from "../../constants/theme";
@@ -11,6 +8,10 @@ import { getCellCenter } from "../../engine/cellGeometry";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import Cells, { BOARD_UNITS, GAP_UNITS } from "./Cells";
+import { GRID } from "./game";
+import Tile from "./Tile";
 
 const WOOD_COLOR = "#FFC98A";
 

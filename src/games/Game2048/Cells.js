@@ -2,7 +2,6 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
-import { GRID } from "./game";
 import Drawing from "../../components/Drawing";
 import {
   createFill,
@@ -11,6 +10,8 @@ import {
 } from "../../components/Drawing/layers";
 import { getColumn, getRow, listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
+
+import { GRID } from "./game";
 
 // A cell is 100 units wide.
 export const GAP_UNITS = 13;

@@ -1,9 +1,6 @@
 import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
-import { GOAL_VALUE } from "./game";
-import TileFace from "./TileFace";
-import { STAGE_COLORS } from "./tileLayers";
 import Callout from "../../components/Callout";
 import Drawing from "../../components/Drawing";
 import { createShape } from "../../components/Drawing/layers";
@@ -12,6 +9,10 @@ import Sunburst from "../../components/Sunburst";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
+
+import { GOAL_VALUE } from "./game";
+import TileFace from "./TileFace";
+import { STAGE_COLORS } from "./tileLayers";
 
 const STAR_LAYERS = STAGE_COLORS.map((color, index) => {
   const angle = Math.PI * (0.85 + index * 0.13);

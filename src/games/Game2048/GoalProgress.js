@@ -1,15 +1,16 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { GOAL_VALUE } from "./game";
-import TileFace from "./TileFace";
-import { STAGE_COLORS } from "./tileLayers";
 import Panel from "../../components/Panel";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import { GOAL_VALUE } from "./game";
+import TileFace from "./TileFace";
+import { STAGE_COLORS } from "./tileLayers";
 
 const MAX_TILE_SIZE = 64;
 

@@ -3,6 +3,17 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { getPlayfieldLayout } from "../../engine/layout";
+import PlayfieldLayout from "../../engine/PlayfieldLayout";
+import { useSwipeGesture } from "../../engine/useSwipeGesture";
+import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
+import { useFeedback } from "../../hooks/useFeedback";
+import { usePausableTimeout } from "../../hooks/usePausableTimeout";
+import { useShake } from "../../hooks/useShake";
+import { useSizeClass } from "../../hooks/useSizeClass";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { formatMessage } from "../../i18n";
+
 import Board from "./Board";
 import Controls from "./Controls";
 import {
@@ -15,16 +26,6 @@ import {
 import GoalCelebration from "./GoalCelebration";
 import GoalProgress from "./GoalProgress";
 import { useDelayedValue } from "./useDelayedValue";
-import { getPlayfieldLayout } from "../../engine/layout";
-import PlayfieldLayout from "../../engine/PlayfieldLayout";
-import { useSwipeGesture } from "../../engine/useSwipeGesture";
-import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
-import { useFeedback } from "../../hooks/useFeedback";
-import { usePausableTimeout } from "../../hooks/usePausableTimeout";
-import { useShake } from "../../hooks/useShake";
-import { useSizeClass } from "../../hooks/useSizeClass";
-import { useStableCallback } from "../../hooks/useStableCallback";
-import { formatMessage } from "../../i18n";
 
 const CELEBRATION_MS = 2400;
 // Mounting and redrawing wait until the tiles have nearly finished sliding.

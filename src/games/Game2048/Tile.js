@@ -8,10 +8,11 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { GRID } from "./game";
-import TileFace from "./TileFace";
 import { getColumn, getRow } from "../../engine/grid";
 import { formatMessage } from "../../i18n";
+
+import { GRID } from "./game";
+import TileFace from "./TileFace";
 
 const SLIDE = { duration: 110, easing: Easing.out(Easing.quad) };
 const POP = { duration: 90 };

@@ -2,10 +2,11 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { getTileLayers, TILE_MARGIN } from "./tileLayers";
 import Drawing from "../../components/Drawing";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
+
+import { getTileLayers, TILE_MARGIN } from "./tileLayers";
 
 const DRAWING_UNITS = 100 + 2 * TILE_MARGIN;
 const VIEW_BOX = `${-TILE_MARGIN} ${-TILE_MARGIN} ${DRAWING_UNITS} ${DRAWING_UNITS}`;

@@ -9,8 +9,9 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
-import { SPRITE_SIZE } from "./geometry";
 import { COLORS } from "../../constants/colors";
+
+import { SPRITE_SIZE } from "./geometry";
 
 const BURST_SIZE = 64;
 const BURST_TIMING = { duration: 520, easing: Easing.out(Easing.cubic) };

@@ -1,14 +1,15 @@
 import { memo } from "react";
 import Svg, { G, Path } from "react-native-svg";
 
+import { COLORS } from "../../constants/colors";
+import { useTheme } from "../../hooks/useTheme";
+
 import {
   BALLOONS,
   SPRITE_SIZE,
   SPRITE_VIEW_BOX,
   STRING_ANCHOR,
 } from "./geometry";
-import { COLORS } from "../../constants/colors";
-import { useTheme } from "../../hooks/useTheme";
 
 const BALLOON_PATH =
   "M0 17C-8 15-14.5 7-14.5-2a14.5 15 0 0 1 29 0C14.5 7 8 15 0 17l3 4h-6z";

@@ -2,10 +2,6 @@ import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import { getRevealedLetters } from "./game";
-import { getClueLabel } from "./messages";
-import Scene from "./Scene";
-import WordCell from "./WordCell";
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
 import PopOnChange from "../../components/PopOnChange";
@@ -13,6 +9,11 @@ import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+
+import { getRevealedLetters } from "./game";
+import { getClueLabel } from "./messages";
+import Scene from "./Scene";
+import WordCell from "./WordCell";
 
 const CELL_GAP = 3;
 const WORD_PADDING = 8;

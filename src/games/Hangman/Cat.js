@@ -2,9 +2,10 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
-import { SPRITE_SIZE, SPRITE_VIEW_BOX, STRING_ANCHOR } from "./geometry";
 import CatFace from "../../components/CatFace";
 import { COLORS } from "../../constants/colors";
+
+import { SPRITE_SIZE, SPRITE_VIEW_BOX, STRING_ANCHOR } from "./geometry";
 
 const TAIL = "M-10 152q-16 5-18-6q-1-5-5-6";
 const POSES = {

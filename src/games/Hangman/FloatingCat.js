@@ -10,11 +10,12 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import PopOnChange from "../../components/PopOnChange";
+
 import BalloonBurst from "./BalloonBurst";
 import Balloons from "./Balloons";
 import Cat from "./Cat";
 import { BALLOONS, getAltitude, SPRITE_SIZE } from "./geometry";
-import PopOnChange from "../../components/PopOnChange";
 
 const ALTITUDE_SPRING = { damping: 9, stiffness: 60, mass: 1 };
 const SWAY_TIMING = { duration: 3600, easing: Easing.linear };

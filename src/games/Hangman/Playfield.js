@@ -1,8 +1,5 @@
 import { startTransition, useRef, useState } from "react";
 
-import Board, { getSceneHeight } from "./Board";
-import { createGame, getLetterStates, getWordPoints } from "./game";
-import { getKeyLabel, getStatus } from "./messages";
 import FloatingLabels from "../../components/FloatingLabels";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import WordRunLayout from "../../engine/WordRunLayout";
@@ -11,6 +8,10 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { useShake } from "../../hooks/useShake";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
+
+import Board, { getSceneHeight } from "./Board";
+import { createGame, getLetterStates, getWordPoints } from "./game";
+import { getKeyLabel, getStatus } from "./messages";
 
 const Playfield = (props) => {
   const game = useTurnBasedGame(createGame, props);

@@ -2,17 +2,18 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import FloatingCat from "./FloatingCat";
-import { getBalloonCount } from "./game";
-import { MIN_SCENE_SIZE } from "./geometry";
-import { getBalloonsLabel } from "./messages";
-import Scenery from "./Scenery";
 import Deferred from "../../components/Deferred";
 import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH, RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+
+import FloatingCat from "./FloatingCat";
+import { getBalloonCount } from "./game";
+import { MIN_SCENE_SIZE } from "./geometry";
+import { getBalloonsLabel } from "./messages";
+import Scenery from "./Scenery";
 
 const BALLOON_ICON_PATH =
   "M12 17c-4-1-6.5-4.5-6.5-8a6.5 6.5 0 0 1 13 0c0 3.5-2.5 7-6.5 8q-2 3 1 5.5";

@@ -1,11 +1,12 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatGameMessage } from "./messages";
 import LetterTile from "../../components/LetterTile";
 import PopIn from "../../components/PopIn";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
+
+import { formatGameMessage } from "./messages";
 
 const SOLVED_STAGGER_MS = 45;
 

@@ -1,7 +1,8 @@
 import { INVALID_MOVE } from "boardgame.io/core";
 
-import { WORDS } from "./words";
 import { createWordRun, isLetter, solveWord } from "../../engine/wordRun";
+
+import { WORDS } from "./words";
 
 export const BALLOON_COUNT = 7;
 

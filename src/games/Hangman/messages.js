@@ -1,5 +1,6 @@
-import { getBalloonCount, getRevealedLetters, getWordPoints } from "./game";
 import { formatMessage } from "../../i18n";
+
+import { getBalloonCount, getRevealedLetters, getWordPoints } from "./game";
 
 export const formatGameMessage = (key, values) =>
   formatMessage(`games.hangman.${key}`, values);

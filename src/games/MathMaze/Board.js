@@ -1,15 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
+import Panel from "../../components/Panel";
+import { OUTLINE_WIDTH, RADII } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+
 import Garden, { getLawnColor } from "./Garden";
 import { getTotal } from "./maze";
 import Tile from "./Tile";
 import TileMark from "./TileMark";
 import { usePathGesture } from "./usePathGesture";
 import Walker from "./Walker";
-import Panel from "../../components/Panel";
-import { OUTLINE_WIDTH, RADII } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
 
 export const getCellSize = (maze, boardSize) =>
   (boardSize - 2 * OUTLINE_WIDTH) / maze.columnCount;

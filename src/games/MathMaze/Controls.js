@@ -1,10 +1,11 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatMazeMessage } from "./labels";
 import Button from "../../components/Button";
 import HintButton from "../../components/HintButton";
 import { formatMessage } from "../../i18n";
+
+import { formatMazeMessage } from "./labels";
 
 const Controls = ({
   buttonSize,

@@ -2,15 +2,6 @@ import { startTransition, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import Board, { getCellSize } from "./Board";
-import { getAdvice, getMarks, isHintPending } from "./coach";
-import Controls from "./Controls";
-import { createGame } from "./game";
-import { formatTile } from "./labels";
-import { isWinningPath } from "./maze";
-import { dragThroughCells, listCrossedCells, tapCell } from "./pathInput";
-import { findHint } from "./solver";
-import TotalBar from "./TotalBar";
 import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
@@ -27,6 +18,16 @@ import { useShake } from "../../hooks/useShake";
 import { useSizeClass } from "../../hooks/useSizeClass";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
+
+import Board, { getCellSize } from "./Board";
+import { getAdvice, getMarks, isHintPending } from "./coach";
+import Controls from "./Controls";
+import { createGame } from "./game";
+import { formatTile } from "./labels";
+import { isWinningPath } from "./maze";
+import { dragThroughCells, listCrossedCells, tapCell } from "./pathInput";
+import { findHint } from "./solver";
+import TotalBar from "./TotalBar";
 
 // How long the reason for a block may replace the text of a hint.
 const BLOCK_OVER_HINT_MS = 2500;

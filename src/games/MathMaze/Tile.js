@@ -1,13 +1,14 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
-import Fish from "./Fish";
-import { formatCellDetails, formatMazeMessage, formatTile } from "./labels";
 import GestureCell from "../../components/GestureCell";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { getCellFrame } from "../../engine/cellGeometry";
 import { getColumn, getRow } from "../../engine/grid";
+
+import Fish from "./Fish";
+import { formatCellDetails, formatMazeMessage, formatTile } from "./labels";
 
 const OPERATOR_COLORS = {
   "+": COLORS.white,

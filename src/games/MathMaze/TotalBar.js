@@ -1,12 +1,13 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Fish from "./Fish";
-import { formatMazeMessage, formatOperator, formatTotal } from "./labels";
-import { getTotal, parseTile } from "./maze";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
+
+import Fish from "./Fish";
+import { formatMazeMessage, formatOperator, formatTotal } from "./labels";
+import { getTotal, parseTile } from "./maze";
 
 const formatCaption = (maze, path) => {
   const tile = maze.tiles[path.at(-1)];

@@ -9,12 +9,13 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
-import { formatTotal } from "./labels";
-import { getSharedLength } from "./maze";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { getColumn, getRow } from "../../engine/grid";
+
+import { formatTotal } from "./labels";
+import { getSharedLength } from "./maze";
 
 const STEP_DURATION_MS = 120;
 const MAX_WALK_DURATION_MS = 360;

@@ -1,8 +1,9 @@
 import { INVALID_MOVE } from "boardgame.io/core";
 
+import { selectSymmetryMapping, transformCells } from "../../engine/symmetry";
+
 import LEVELS from "./levels.json";
 import { getSharedLength, isValidPath, isWinningPath } from "./maze";
-import { selectSymmetryMapping, transformCells } from "../../engine/symmetry";
 
 const RESULT_DELAY_MS = 1800;
 

@@ -1,6 +1,7 @@
-import { hasWall, parseTile } from "./maze";
 import { DIRECTIONS, getOffsetCellIndex } from "../../engine/grid";
 import { formatMessage } from "../../i18n";
+
+import { hasWall, parseTile } from "./maze";
 
 export const formatMazeMessage = (key, values) =>
   formatMessage(`games.mathmaze.${key}`, values);

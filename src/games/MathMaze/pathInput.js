@@ -1,6 +1,7 @@
-import { getBlockReason, isWinningPath, listOpenNeighbors } from "./maze";
 import { getCellCenter } from "../../engine/cellGeometry";
 import { getCellIndex } from "../../engine/grid";
+
+import { getBlockReason, isWinningPath, listOpenNeighbors } from "./maze";
 
 // A point is `{ x, y }` in cell widths from the top left of the grid. An input
 // result is `{ path, block }`, where `block` is `{ reason, cell }` or null.

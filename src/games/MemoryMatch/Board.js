@@ -1,10 +1,11 @@
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import Card from "./Card";
-import CardBacks from "./CardBacks";
 import Deferred from "../../components/Deferred";
 import PopIn from "../../components/PopIn";
+
+import Card from "./Card";
+import CardBacks from "./CardBacks";
 
 const Board = ({ G, slots, layout, isSolo, onFlip }) => {
   // A card mounts its own views and animation only when it first turns over.

@@ -10,10 +10,11 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import CardBacks, { RADIUS_RATIO } from "./CardBacks";
-import { CardFront, OwnerBadge } from "./CardFaces";
 import Deferred from "../../components/Deferred";
 import { formatMessage } from "../../i18n";
+
+import CardBacks, { RADIUS_RATIO } from "./CardBacks";
+import { CardFront, OwnerBadge } from "./CardFaces";
 
 const FLIP_TIMING = { duration: 260, easing: Easing.out(Easing.quad) };
 const MATCH_SCALE = 1.14;

@@ -2,13 +2,14 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { getCardBorderWidth, RADIUS_RATIO } from "./CardBacks";
-import { PICTURES } from "./pictures";
 import Drawing from "../../components/Drawing";
 import { formatEllipse } from "../../components/Drawing/layers";
 import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import { COLORS, mixColors, PLAYER_COLORS } from "../../constants/colors";
+
+import { getCardBorderWidth, RADIUS_RATIO } from "./CardBacks";
+import { PICTURES } from "./pictures";
 
 const PICTURE_VIEW_BOX = "-34 -34 68 68";
 

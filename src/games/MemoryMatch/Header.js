@@ -1,8 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { OwnerBadge } from "./CardFaces";
-import { countPairs, countRemainingPairs, isMismatchShown } from "./game";
 import Icon from "../../components/Icon";
 import PlayerBadges, {
   PLAYER_BADGES_HEIGHT,
@@ -15,6 +13,9 @@ import StatusMessage, {
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import { OwnerBadge } from "./CardFaces";
+import { countPairs, countRemainingPairs, isMismatchShown } from "./game";
 
 const MAX_STAR_SIZE = 30;
 

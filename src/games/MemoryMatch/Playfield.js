@@ -1,9 +1,5 @@
 import { startTransition, useMemo, useRef } from "react";
 
-import Board from "./Board";
-import { canFlip, createGame, isMismatchShown, LEVEL_ROWS } from "./game";
-import Header, { getHeaderHeight } from "./Header";
-import { getBoardAspectRatio, listSlots } from "./slots";
 import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
 import { getPlayfieldLayout } from "../../engine/layout";
@@ -13,6 +9,11 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
+
+import Board from "./Board";
+import { canFlip, createGame, isMismatchShown, LEVEL_ROWS } from "./game";
+import Header, { getHeaderHeight } from "./Header";
+import { getBoardAspectRatio, listSlots } from "./slots";
 
 const MISMATCH_DURATION_MS = 1300;
 // Keeps the label of an outer card on the screen.

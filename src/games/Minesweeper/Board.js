@@ -3,6 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import Deferred from "../../components/Deferred";
+import Panel from "../../components/Panel";
+import { COLORS } from "../../constants/colors";
+import { OUTLINE_WIDTH } from "../../constants/theme";
+import { getCellFrame } from "../../engine/cellGeometry";
+import { useTheme } from "../../hooks/useTheme";
+
 import { COVER_RADIUS, getPalette } from "./appearance";
 import CellButtons from "./CellButtons";
 import CellPiece, { PIECE_NAMES } from "./CellPiece";
@@ -11,12 +18,6 @@ import Lawn from "./Lawn";
 import { getCellKind } from "./minefield";
 import Ripple, { getRippleDelay } from "./Ripple";
 import { useCellGesture } from "./useCellGesture";
-import Deferred from "../../components/Deferred";
-import Panel from "../../components/Panel";
-import { COLORS } from "../../constants/colors";
-import { OUTLINE_WIDTH } from "../../constants/theme";
-import { getCellFrame } from "../../engine/cellGeometry";
-import { useTheme } from "../../hooks/useTheme";
 
 const PADDING = 4;
 const FRAME_WIDTH = 2 * (PADDING + OUTLINE_WIDTH);

@@ -1,10 +1,11 @@
 import { memo } from "react";
 
-import { OPEN } from "./minefield";
 import GestureCell from "../../components/GestureCell";
 import { getCellFrame } from "../../engine/cellGeometry";
 import { getColumn, getRow } from "../../engine/grid";
 import { formatMessage } from "../../i18n";
+
+import { OPEN } from "./minefield";
 
 const TOGGLE_FLAG_LABEL = formatMessage("games.minesweeper.toggleFlag");
 

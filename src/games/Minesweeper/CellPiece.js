@@ -1,9 +1,10 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
-import Piece from "./Piece";
 import PopIn from "../../components/PopIn";
 import { getCellFrame } from "../../engine/cellGeometry";
+
+import Piece from "./Piece";
 
 // In cell widths; the explosion spills over its neighbours.
 const PIECE_SIZE = 0.86;

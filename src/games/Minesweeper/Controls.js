@@ -1,12 +1,13 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Piece from "./Piece";
 import HintButton from "../../components/HintButton";
 import Key from "../../components/Key";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
+
+import Piece from "./Piece";
 
 const TOOLS = {
   dig: { pieceName: "shovel", color: COLORS.teal },

@@ -1,12 +1,13 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
-import { COVER_RADIUS, getCoverBorderWidth } from "./appearance";
-import Piece from "./Piece";
 import PopIn from "../../components/PopIn";
 import { COLORS } from "../../constants/colors";
 import { getCellFrame } from "../../engine/cellGeometry";
 import { useTheme } from "../../hooks/useTheme";
+
+import { COVER_RADIUS, getCoverBorderWidth } from "./appearance";
+import Piece from "./Piece";
 
 const PIECE_NAMES = { safe: "shovel", mine: "mine", wrongFlag: "wrongFlag" };
 

@@ -1,12 +1,13 @@
 import { memo, useMemo } from "react";
 import Svg, { G } from "react-native-svg";
 
-import { getCoverBorderWidth, getPalette } from "./appearance";
-import { CELL_UNITS, getLawnPaths } from "./lawnPaths";
 import MemoPath from "../../components/MemoPath";
 import { COLORS, mixColors } from "../../constants/colors";
 import { getCheckerPath } from "../../engine/cellGeometry";
 import { useTheme } from "../../hooks/useTheme";
+
+import { getCoverBorderWidth, getPalette } from "./appearance";
+import { CELL_UNITS, getLawnPaths } from "./lawnPaths";
 
 const FLAGGED_COLOR = mixColors(COLORS.teal, COLORS.white, 0.6);
 const DIGIT_WIDTH = 2.7;

@@ -2,6 +2,22 @@ import { useDeferredValue, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
+import CoachMessage, {
+  useCoachMessageHeight,
+} from "../../components/CoachMessage";
+import Deferred from "../../components/Deferred";
+import FloatingLabels from "../../components/FloatingLabels";
+import { getPlayfieldLayout } from "../../engine/layout";
+import PlayfieldLayout from "../../engine/PlayfieldLayout";
+import { useHintPenalty } from "../../engine/useHintPenalty";
+import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
+import { useFeedback } from "../../hooks/useFeedback";
+import { usePausableTimeout } from "../../hooks/usePausableTimeout";
+import { useShake } from "../../hooks/useShake";
+import { useSizeClass } from "../../hooks/useSizeClass";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { formatMessage } from "../../i18n";
+
 import Board from "./Board";
 import {
   advanceHint,
@@ -21,21 +37,6 @@ import {
   OPEN,
 } from "./minefield";
 import { findHint } from "./solver";
-import CoachMessage, {
-  useCoachMessageHeight,
-} from "../../components/CoachMessage";
-import Deferred from "../../components/Deferred";
-import FloatingLabels from "../../components/FloatingLabels";
-import { getPlayfieldLayout } from "../../engine/layout";
-import PlayfieldLayout from "../../engine/PlayfieldLayout";
-import { useHintPenalty } from "../../engine/useHintPenalty";
-import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
-import { useFeedback } from "../../hooks/useFeedback";
-import { usePausableTimeout } from "../../hooks/usePausableTimeout";
-import { useShake } from "../../hooks/useShake";
-import { useSizeClass } from "../../hooks/useSizeClass";
-import { useStableCallback } from "../../hooks/useStableCallback";
-import { formatMessage } from "../../i18n";
 
 const CONTROLS_HEIGHTS = { compact: 48, regular: 56, tablet: 62 };
 const REFUSAL_DURATION_MS = 3000;

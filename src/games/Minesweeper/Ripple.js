@@ -8,10 +8,11 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
-import { COVER_RADIUS, getCoverBorderWidth, getPalette } from "./appearance";
 import { COLORS } from "../../constants/colors";
 import { getCellCenter } from "../../engine/cellGeometry";
 import { useTheme } from "../../hooks/useTheme";
+
+import { COVER_RADIUS, getCoverBorderWidth, getPalette } from "./appearance";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

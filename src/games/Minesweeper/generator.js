@@ -1,3 +1,5 @@
+import { createGenerator, shuffleItems } from "../../engine/random";
+
 import {
   COVERED,
   createValues,
@@ -6,7 +8,6 @@ import {
   openCells,
 } from "./minefield";
 import { isSolvable } from "./solver";
-import { createGenerator, shuffleItems } from "../../engine/random";
 
 // A larger opening would leave too little to solve.
 const MAX_OPENING_RATIO = 0.6;

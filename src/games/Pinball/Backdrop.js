@@ -2,6 +2,9 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
+import { COLORS } from "../../constants/colors";
+import { useTheme } from "../../hooks/useTheme";
+
 import { formatPath, PEN } from "./drawings";
 import LampFace from "./LampFace";
 import { LAMPS } from "./lamps";
@@ -19,8 +22,6 @@ import {
   TABLE_WIDTH,
   TARGETS,
 } from "./table";
-import { COLORS } from "../../constants/colors";
-import { useTheme } from "../../hooks/useTheme";
 
 const DARK_CABINET_COLOR = "#7F6BC4";
 

@@ -2,15 +2,16 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import Deferred from "../../components/Deferred";
+import { COLORS } from "../../constants/colors";
+import BallTrail from "../../engine/BallTrail";
+import { listIndexes } from "../../engine/grid";
+
 import { getPlungerOffset } from "./animations";
 import { Ball } from "./drawings";
 import { CAPTURE_STEPS, MAX_BALLS_IN_PLAY } from "./scoring";
 import { Drawing } from "./Sprite";
 import { BALL_RADIUS } from "./table";
-import Deferred from "../../components/Deferred";
-import { COLORS } from "../../constants/colors";
-import BallTrail from "../../engine/BallTrail";
-import { listIndexes } from "../../engine/grid";
 
 const DRAWING_RADIUS = BALL_RADIUS + 1;
 const BALL_INDEXES = listIndexes(MAX_BALLS_IN_PLAY);

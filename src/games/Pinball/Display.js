@@ -2,9 +2,6 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle } from "react-native-svg";
 
-import { Ball } from "./drawings";
-import { BALLS_PER_GAME } from "./game";
-import { Drawing } from "./Sprite";
 import Panel from "../../components/Panel";
 import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
@@ -12,6 +9,10 @@ import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatMessage } from "../../i18n";
+
+import { Ball } from "./drawings";
+import { BALLS_PER_GAME } from "./game";
+import { Drawing } from "./Sprite";
 
 /** The message line and the balls that are left, in a panel `height` points high. */
 const Display = ({ status, height }) => {

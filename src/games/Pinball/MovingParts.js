@@ -1,6 +1,9 @@
 import { memo } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
+import Deferred from "../../components/Deferred";
+import { COLORS } from "../../constants/colors";
+
 import { ANIMATIONS } from "./animations";
 import {
   Alien,
@@ -25,8 +28,6 @@ import {
   SPINNER,
   TARGETS,
 } from "./table";
-import Deferred from "../../components/Deferred";
-import { COLORS } from "../../constants/colors";
 
 const ROCKET_RADIUS = 17;
 const BUTTON_POSITIONS = [

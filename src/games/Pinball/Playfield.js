@@ -3,14 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp } from "react-native-reanimated";
 
-import Backdrop from "./Backdrop";
-import Balls from "./Balls";
-import Display from "./Display";
-import * as rules from "./game";
-import MovingParts from "./MovingParts";
-import SidePanels from "./SidePanels";
-import { TABLE_HEIGHT, TABLE_WIDTH } from "./table";
-import { useFlipperGesture } from "./useFlipperGesture";
 import FloatingLabels from "../../components/FloatingLabels";
 import Panel from "../../components/Panel";
 import { COLORS } from "../../constants/colors";
@@ -22,6 +14,15 @@ import { useGameLoop } from "../../engine/useGameLoop";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
 import { formatInteger, formatMessage } from "../../i18n";
+
+import Backdrop from "./Backdrop";
+import Balls from "./Balls";
+import Display from "./Display";
+import * as rules from "./game";
+import MovingParts from "./MovingParts";
+import SidePanels from "./SidePanels";
+import { TABLE_HEIGHT, TABLE_WIDTH } from "./table";
+import { useFlipperGesture } from "./useFlipperGesture";
 
 const SIDE_GAP = 20;
 const MIN_SIDE_PANEL_ASPECT_RATIO = 1.35;

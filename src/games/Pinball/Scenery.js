@@ -1,10 +1,11 @@
 import { Circle, Ellipse, G, Path } from "react-native-svg";
 
-import { CENTER_X, TABLE_HEIGHT, TABLE_WIDTH } from "./table";
 import CatFace from "../../components/CatFace";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { createGenerator, getRandomInteger } from "../../engine/random";
+
+import { CENTER_X, TABLE_HEIGHT, TABLE_WIDTH } from "./table";
 
 const SKY_COLOR = "#2F2869";
 const NEBULA_COLORS = ["#3B3183", "#483B9A", "#5747AE"];

@@ -1,15 +1,16 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import Mascot from "../../components/Mascot";
+import Panel from "../../components/Panel";
+import Text from "../../components/Text";
+import { formatInteger, formatMessage } from "../../i18n";
+
 import { ANIMATIONS } from "./animations";
 import Display from "./Display";
 import { Alien, BlackHole, PawButton, Planet, Spinner, Star } from "./drawings";
 import { POINTS } from "./scoring";
 import Sprite, { Drawing } from "./Sprite";
-import Mascot from "../../components/Mascot";
-import Panel from "../../components/Panel";
-import Text from "../../components/Text";
-import { formatInteger, formatMessage } from "../../i18n";
 
 const BUTTON_RADIUS = 12;
 const BUTTON_SCALE = 6;

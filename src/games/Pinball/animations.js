@@ -1,9 +1,10 @@
 "worklet";
 
+import { convertMsToSteps, STEP_SECONDS } from "../../engine/timestep";
+
 import { isBallOnPlunger } from "./game";
 import { isMultiball, isMultiballLit } from "./scoring";
 import { PLUNGER } from "./table";
-import { convertMsToSteps, STEP_SECONDS } from "../../engine/timestep";
 
 // The `animation` of each Sprite.
 

@@ -1,8 +1,9 @@
 import { Circle, G, Path } from "react-native-svg";
 
-import { FLIPPER } from "./table";
 import { formatEllipsePair } from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
+
+import { FLIPPER } from "./table";
 
 // Each drawing is in game units, centred on the origin, and inherits PEN.
 

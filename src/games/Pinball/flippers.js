@@ -1,7 +1,8 @@
 "worklet";
 
-import { FLIPPER, FLIPPER_TAPER } from "./table";
 import { reflectBall } from "../../engine/collision";
+
+import { FLIPPER, FLIPPER_TAPER } from "./table";
 
 // A flipper accelerates through its stroke and carries the ball with it. A ball
 // near the tip leaves early and crosses the table; one near the pivot leaves

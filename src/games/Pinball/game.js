@@ -1,5 +1,16 @@
 "worklet";
 
+import { advanceTail, resetTail } from "../../engine/BallTrail/tail";
+import {
+  createBaseState,
+  emitEvent,
+  emitFeedback,
+  endGame,
+} from "../../engine/events";
+import { advanceParticles, createParticlePool } from "../../engine/particles";
+import { getRandomInRange } from "../../engine/random";
+import { convertMsToSteps } from "../../engine/timestep";
+
 import { createFlipper } from "./flippers";
 import { advancePhysics } from "./physics";
 import {
@@ -17,16 +28,6 @@ import {
   TARGETS,
   TOP_LANES,
 } from "./table";
-import { advanceTail, resetTail } from "../../engine/BallTrail/tail";
-import {
-  createBaseState,
-  emitEvent,
-  emitFeedback,
-  endGame,
-} from "../../engine/events";
-import { advanceParticles, createParticlePool } from "../../engine/particles";
-import { getRandomInRange } from "../../engine/random";
-import { convertMsToSteps } from "../../engine/timestep";
 
 export const BALLS_PER_GAME = 3;
 /** `dragPull` is how far a finger has dragged the plunger, from 0 to 1. */

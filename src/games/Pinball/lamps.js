@@ -1,7 +1,8 @@
+import { COLORS } from "../../constants/colors";
+
 import { ANIMATIONS } from "./animations";
 import { ARROW_PATH, CHEVRON_PATH, HEART_PATH, STAR_PATH } from "./drawings";
 import { CENTER_X, PLUNGER, TOP_LANES } from "./table";
-import { COLORS } from "../../constants/colors";
 
 const DISC_PATH = "M-7.5 0a7.5 7.5 0 1 0 15 0a7.5 7.5 0 1 0-15 0z";
 

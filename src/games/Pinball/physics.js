@@ -1,10 +1,11 @@
 "worklet";
 
-import { collideWithFlipper, rotateFlipper } from "./flippers";
-import { BALL_RADIUS, SHAPES } from "./table";
 import { moveBall, reflectBall } from "../../engine/collision";
 import { getRandomInRange } from "../../engine/random";
 import { STEP_SECONDS } from "../../engine/timestep";
+
+import { collideWithFlipper, rotateFlipper } from "./flippers";
+import { BALL_RADIUS, SHAPES } from "./table";
 
 const GRAVITY = 340;
 const MAX_SPEED = 680;

@@ -1,11 +1,12 @@
 "worklet";
 
-import { BLACK_HOLE, SENSORS } from "./table";
 import { COLORS } from "../../constants/colors";
 import { addScore, emitEvent, emitFeedback } from "../../engine/events";
 import { emitParticles } from "../../engine/particles";
 import { getRandomInRange } from "../../engine/random";
 import { convertMsToSteps } from "../../engine/timestep";
+
+import { BLACK_HOLE, SENSORS } from "./table";
 
 export const POINTS = {
   slingshot: 10,

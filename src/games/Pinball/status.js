@@ -1,7 +1,8 @@
 "worklet";
 
-import { isMultiball, isMultiballLit, MAX_MULTIPLIER } from "./scoring";
 import { emitEvent } from "../../engine/events";
+
+import { isMultiball, isMultiballLit, MAX_MULTIPLIER } from "./scoring";
 
 const selectMessageName = (state) => {
   if (state.isOver) {

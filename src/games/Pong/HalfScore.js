@@ -1,11 +1,12 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { WINNING_POINTS } from "./court";
 import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import { WINNING_POINTS } from "./court";
 
 const LIGHT_TEXT_COLOR = "#25616B";
 const DARK_TEXT_COLOR = "#C9F2EC";

@@ -1,12 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { COURT } from "./court";
-import * as rules from "./game";
-import HalfScore from "./HalfScore";
-import { listPlayers } from "./players";
-import Scoreboard from "./Scoreboard";
-import Table from "./Table";
 import FloatingLabels from "../../components/FloatingLabels";
 import { COLORS } from "../../constants/colors";
 import BallTrail from "../../engine/BallTrail";
@@ -22,6 +16,13 @@ import YarnBall from "../../engine/YarnBall";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useShake } from "../../hooks/useShake";
 import { formatMessage } from "../../i18n";
+
+import { COURT } from "./court";
+import * as rules from "./game";
+import HalfScore from "./HalfScore";
+import { listPlayers } from "./players";
+import Scoreboard from "./Scoreboard";
+import Table from "./Table";
 
 const ZONE_RANGE = { min: 17, max: 30 };
 const SCOREBOARD_HEIGHT = 560;

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { WINNING_POINTS } from "./court";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
 import Text from "../../components/Text";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
+
+import { WINNING_POINTS } from "./court";
 
 const PORTRAIT_SIZE = 130;
 

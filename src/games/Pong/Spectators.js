@@ -2,9 +2,10 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
-import { COURT } from "./court";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
+
+import { COURT } from "./court";
 
 const FUR_COLORS = [COLORS.pink, COLORS.blue, COLORS.green, COLORS.purple];
 const SEAT_COUNT = 9;

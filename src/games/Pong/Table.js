@@ -2,8 +2,6 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
-import { COURT } from "./court";
-import Spectators from "./Spectators";
 import Panel from "../../components/Panel";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
@@ -11,6 +9,9 @@ import DragZone from "../../engine/DragZone";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import { COURT } from "./court";
+import Spectators from "./Spectators";
 
 const STRIPE_COUNT = 8;
 const STRIPE_HEIGHT = COURT.height / STRIPE_COUNT;

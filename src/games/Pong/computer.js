@@ -1,9 +1,10 @@
 "worklet";
 
-import { COURT } from "./court";
 import { clampValue } from "../../engine/paddle";
 import { getRandomInRange } from "../../engine/random";
 import { convertMsToSteps, STEP_SECONDS } from "../../engine/timestep";
+
+import { COURT } from "./court";
 
 /**
  * `errorSeconds` times the ball's speed is the largest error of a final

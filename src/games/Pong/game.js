@@ -1,17 +1,5 @@
 "worklet";
 
-import {
-  advanceComputer,
-  createComputer,
-  OPPONENTS,
-  startReaction,
-} from "./computer";
-import {
-  COURT,
-  PADDLE_HALF_WIDTH,
-  PADDLE_INSET,
-  WINNING_POINTS,
-} from "./court";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 import { DIFFICULTY_MULTIPLIERS } from "../../constants/games";
 import { moveBall } from "../../engine/collision";
@@ -40,6 +28,19 @@ import {
 } from "../../engine/particles";
 import { getRandomInRange } from "../../engine/random";
 import { convertMsToSteps, STEP_SECONDS } from "../../engine/timestep";
+
+import {
+  advanceComputer,
+  createComputer,
+  OPPONENTS,
+  startReaction,
+} from "./computer";
+import {
+  COURT,
+  PADDLE_HALF_WIDTH,
+  PADDLE_INSET,
+  WINNING_POINTS,
+} from "./court";
 
 /** The `x` that each finger asks for, or null before its first touch. */
 export const INITIAL_CONTROLS = { bottomTargetX: null, topTargetX: null };

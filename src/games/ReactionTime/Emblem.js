@@ -8,10 +8,11 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
-import { RATINGS } from "./appearance";
 import CatFace from "../../components/CatFace";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
+
+import { RATINGS } from "./appearance";
 
 const GAUGE_START_DEGREES = -120;
 const SECTOR_DEGREES = 60;

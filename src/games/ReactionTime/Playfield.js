@@ -3,16 +3,17 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 
-import { getAppearance } from "./appearance";
-import * as rules from "./game";
-import RoundTracker from "./RoundTracker";
-import Stage from "./Stage";
 import BoardOverlay from "../../engine/BoardOverlay";
 import { useGameLoop } from "../../engine/useGameLoop";
 import { useTouchGesture } from "../../engine/useTouchGesture";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { formatMessage } from "../../i18n";
+
+import { getAppearance } from "./appearance";
+import * as rules from "./game";
+import RoundTracker from "./RoundTracker";
+import Stage from "./Stage";
 
 const GAP = 12;
 

@@ -1,12 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import {
-  isRoundWinner,
-  MAX_FALSE_STARTS,
-  ROUND_COUNT,
-  TIMEOUT_MS,
-} from "./game";
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
 import PopIn from "../../components/PopIn";
@@ -15,6 +9,13 @@ import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import {
+  isRoundWinner,
+  MAX_FALSE_STARTS,
+  ROUND_COUNT,
+  TIMEOUT_MS,
+} from "./game";
 
 const CHIP_HEIGHT_RATIO = 0.56;
 

@@ -4,8 +4,6 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 import { scheduleOnUI } from "react-native-worklets";
 
-import { getAppearance } from "./appearance";
-import Emblem, { formatPolarPoint } from "./Emblem";
 import Deferred from "../../components/Deferred";
 import Panel from "../../components/Panel";
 import PopOnChange from "../../components/PopOnChange";
@@ -14,6 +12,9 @@ import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import { getAppearance } from "./appearance";
+import Emblem, { formatPolarPoint } from "./Emblem";
 
 const MIN_ROW_ASPECT_RATIO = 1.45;
 // A taller stage has room to stack its emblem and text at any width.

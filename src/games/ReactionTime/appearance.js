@@ -1,6 +1,7 @@
-import { isRoundWinner, MAX_FALSE_STARTS, TIMEOUT_MS } from "./game";
 import { COLORS } from "../../constants/colors";
 import { formatMessage, formatScore } from "../../i18n";
+
+import { isRoundWinner, MAX_FALSE_STARTS, TIMEOUT_MS } from "./game";
 
 /** From the fastest to the slowest. Each is one sector of the gauge. */
 export const RATINGS = [

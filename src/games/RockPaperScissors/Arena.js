@@ -1,10 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Arm from "./Arm";
-import { WINS_PER_MATCH } from "./game";
-import { formatBanner, formatGameMessage, formatPlayerName } from "./messages";
-import { getWinnerNumber } from "./rules";
 import Icon from "../../components/Icon";
 import Mascot from "../../components/Mascot";
 import Panel from "../../components/Panel";
@@ -16,6 +12,11 @@ import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
+
+import Arm from "./Arm";
+import { WINS_PER_MATCH } from "./game";
+import { formatBanner, formatGameMessage, formatPlayerName } from "./messages";
+import { getWinnerNumber } from "./rules";
 
 // The arena's size at a `scale` of 1, and the height of the stars and the banner in it.
 const BASE_SIZE = { width: 290, height: 290 };

@@ -10,9 +10,10 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
-import Hand, { HAND_HEIGHT_RATIO } from "./Hand";
 import PopIn from "../../components/PopIn";
 import { COLORS } from "../../constants/colors";
+
+import Hand, { HAND_HEIGHT_RATIO } from "./Hand";
 
 export const BEAT_MS = 380;
 

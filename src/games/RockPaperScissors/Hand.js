@@ -1,13 +1,14 @@
 import { memo } from "react";
 import Svg, { G, Path } from "react-native-svg";
 
+import { COLORS, mixColors } from "../../constants/colors";
+
 import {
   CUFF_PATH,
   HAND_LAYERS,
   SLEEVE_PATH,
   SLEEVE_STRIPES_PATH,
 } from "./handPaths";
-import { COLORS, mixColors } from "../../constants/colors";
 
 const GRID_WIDTH = 126;
 /** Height divided by width, down to the cuff and down to the end of the sleeve. */

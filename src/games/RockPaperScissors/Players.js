@@ -2,8 +2,6 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { formatPlayerName } from "./messages";
-import { getWinnerNumber } from "./rules";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
 import Icon from "../../components/Icon";
 import PlayerBadges, {
@@ -11,6 +9,9 @@ import PlayerBadges, {
 } from "../../components/PlayerBadges";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
+
+import { formatPlayerName } from "./messages";
+import { getWinnerNumber } from "./rules";
 
 // Narrower than the usual emblem, so that "Computer" fits on a 320 pt screen.
 const CAT_SIZE = 30;

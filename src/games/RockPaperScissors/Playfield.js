@@ -1,13 +1,6 @@
 import { useRef } from "react";
 import { View } from "react-native";
 
-import Arena from "./Arena";
-import { BEAT_MS } from "./Arm";
-import { canPick, createGame, isMatchOver } from "./game";
-import { formatAnnouncement, formatGameMessage } from "./messages";
-import Players from "./Players";
-import { getWinnerNumber } from "./rules";
-import ShapeButtons from "./ShapeButtons";
 import Button from "../../components/Button";
 import Deferred from "../../components/Deferred";
 import FloatingLabels from "../../components/FloatingLabels";
@@ -22,6 +15,14 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
+
+import Arena from "./Arena";
+import { BEAT_MS } from "./Arm";
+import { canPick, createGame, isMatchOver } from "./game";
+import { formatAnnouncement, formatGameMessage } from "./messages";
+import Players from "./Players";
+import { getWinnerNumber } from "./rules";
+import ShapeButtons from "./ShapeButtons";
 
 const CONTROLS_HEIGHT_FRACTION = 0.2;
 const SIDE_PANEL_WIDTH = 420;

@@ -1,14 +1,15 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Hand, { HAND_HEIGHT_RATIO } from "./Hand";
-import { formatGameMessage } from "./messages";
-import { SHAPES } from "./rules";
 import SpringPressable from "../../components/SpringPressable";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+
+import Hand, { HAND_HEIGHT_RATIO } from "./Hand";
+import { formatGameMessage } from "./messages";
+import { SHAPES } from "./rules";
 
 const SHAPE_COLORS = {
   rock: COLORS.purple,

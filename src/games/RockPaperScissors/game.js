@@ -1,8 +1,9 @@
 import { INVALID_MOVE } from "boardgame.io/core";
 
+import { DIFFICULTY_MULTIPLIERS } from "../../constants/games";
+
 import { selectShape } from "./bot";
 import { getWinnerNumber, SHAPES } from "./rules";
-import { DIFFICULTY_MULTIPLIERS } from "../../constants/games";
 
 export const WINS_PER_MATCH = 3;
 export const BEAT_COUNT = 3;

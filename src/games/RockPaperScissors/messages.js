@@ -1,6 +1,7 @@
+import { formatMessage } from "../../i18n";
+
 import { isMatchOver } from "./game";
 import { getWinnerNumber, SHAPES } from "./rules";
-import { formatMessage } from "../../i18n";
 
 export const formatGameMessage = (key, values) =>
   formatMessage(`games.rockpaperscissors.${key}`, values);

@@ -7,13 +7,14 @@ import Animated, {
   useReducedMotion,
 } from "react-native-reanimated";
 
-import { PADS } from "./pads";
-import PadSymbol from "./PadSymbol";
 import GestureCell from "../../components/GestureCell";
 import { COLORS, mixColors } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { useTouchGesture } from "../../engine/useTouchGesture";
 import { formatMessage } from "../../i18n";
+
+import { PADS } from "./pads";
+import PadSymbol from "./PadSymbol";
 
 const FADE_STEPS = 6;
 const PRESS_STEPS = 18;

@@ -2,12 +2,6 @@ import { useRef, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import * as rules from "./game";
-import Hub from "./Hub";
-import Pad from "./Pad";
-import { PADS } from "./pads";
-import PhaseBanner from "./PhaseBanner";
-import SequenceProgress from "./SequenceProgress";
 import FloatingLabels from "../../components/FloatingLabels";
 import Panel from "../../components/Panel";
 import { getPlayfieldLayout } from "../../engine/layout";
@@ -16,6 +10,13 @@ import { useGameLoop } from "../../engine/useGameLoop";
 import { useShake } from "../../hooks/useShake";
 import { useSizeClass } from "../../hooks/useSizeClass";
 import { formatMessage } from "../../i18n";
+
+import * as rules from "./game";
+import Hub from "./Hub";
+import Pad from "./Pad";
+import { PADS } from "./pads";
+import PhaseBanner from "./PhaseBanner";
+import SequenceProgress from "./SequenceProgress";
 
 const CASE_COLOR = "#2A2447";
 const PAD_ROWS = [

@@ -2,11 +2,12 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { APPLE_LAYERS, FRUIT_VIEW_BOX } from "./fruitLayers";
 import Drawing from "../../components/Drawing";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
+
+import { APPLE_LAYERS, FRUIT_VIEW_BOX } from "./fruitLayers";
 
 /** The sign on the garden fence. */
 const AppleCounter = ({ count, cellSize }) => (

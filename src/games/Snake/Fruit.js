@@ -9,11 +9,12 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
-import { APPLE_LAYERS, FRUIT_VIEW_BOX, PEAR_LAYERS } from "./fruitLayers";
-import { BONUS_STEPS, GRID } from "./game";
 import Drawing from "../../components/Drawing";
 import { COLORS } from "../../constants/colors";
 import { getCellCenter } from "../../engine/cellGeometry";
+
+import { APPLE_LAYERS, FRUIT_VIEW_BOX, PEAR_LAYERS } from "./fruitLayers";
+import { BONUS_STEPS, GRID } from "./game";
 
 const FRUIT_CELLS = 1.3;
 const POP_SPRING = { damping: 10, stiffness: 240, mass: 0.6 };

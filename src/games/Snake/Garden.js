@@ -2,12 +2,13 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G } from "react-native-svg";
 
-import { createGardenLayers, VIEW_BOX } from "./gardenLayers";
 import CatFace from "../../components/CatFace";
 import Drawing from "../../components/Drawing";
 import Panel from "../../components/Panel";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+
+import { createGardenLayers, VIEW_BOX } from "./gardenLayers";
 
 const Garden = () => {
   const layers = createGardenLayers(useTheme().isDark);

@@ -2,13 +2,6 @@ import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import AppleCounter from "./AppleCounter";
-import Fruit from "./Fruit";
-import * as rules from "./game";
-import Garden from "./Garden";
-import { CELL_UNITS, VIEW_BOX } from "./gardenLayers";
-import SnakeBody from "./SnakeBody";
-import SnakeHead from "./SnakeHead";
 import DirectionPad from "../../components/DirectionPad";
 import FloatingLabels from "../../components/FloatingLabels";
 import { COLORS } from "../../constants/colors";
@@ -20,6 +13,14 @@ import { useSwipeGesture } from "../../engine/useSwipeGesture";
 import { useShake } from "../../hooks/useShake";
 import { useSizeClass } from "../../hooks/useSizeClass";
 import { formatMessage } from "../../i18n";
+
+import AppleCounter from "./AppleCounter";
+import Fruit from "./Fruit";
+import * as rules from "./game";
+import Garden from "./Garden";
+import { CELL_UNITS, VIEW_BOX } from "./gardenLayers";
+import SnakeBody from "./SnakeBody";
+import SnakeHead from "./SnakeHead";
 
 const { GRID } = rules;
 const PAD_HEIGHTS = { compact: 106, regular: 140, tablet: 170 };

@@ -6,9 +6,10 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { G, Path } from "react-native-svg";
 
+import { COLORS } from "../../constants/colors";
+
 import { SKIN_COLOR } from "./colors";
 import { BODY_RADIUS, getBodyPath, getContourPath } from "./geometry";
-import { COLORS } from "../../constants/colors";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

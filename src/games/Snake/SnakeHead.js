@@ -6,8 +6,6 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
-import { SKIN_COLOR } from "./colors";
-import { getHeadPosition, isNearFruit } from "./geometry";
 import Drawing from "../../components/Drawing";
 import {
   createShape,
@@ -15,6 +13,9 @@ import {
   formatEllipse,
 } from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
+
+import { SKIN_COLOR } from "./colors";
+import { getHeadPosition, isNearFruit } from "./geometry";
 
 const HEAD_CELLS = 2.1;
 

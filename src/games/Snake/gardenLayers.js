@@ -1,4 +1,3 @@
-import { GRID } from "./game";
 import {
   createFill,
   createShape,
@@ -8,6 +7,8 @@ import {
 import { COLORS } from "../../constants/colors";
 import { getCellCenter, getCheckerPath } from "../../engine/cellGeometry";
 import { listIndexes } from "../../engine/grid";
+
+import { GRID } from "./game";
 
 // The drawing's origin is the top left corner of the grid.
 export const CELL_UNITS = 20;

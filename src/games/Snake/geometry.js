@@ -1,7 +1,8 @@
 "worklet";
 
-import { getMoveSteps, GRID } from "./game";
 import { getCellCenter } from "../../engine/cellGeometry";
+
+import { getMoveSteps, GRID } from "./game";
 
 // Positions are in cells, and glide from the previous move to the latest one.
 // A body offset is a fractional index into `state.body`.

@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { Path } from "react-native-svg";
 
-import { BOXES } from "./solver";
 import { COLORS } from "../../constants/colors";
 import BoardLayer from "../../engine/numberPuzzle/BoardLayer";
 import {
@@ -9,6 +8,8 @@ import {
   getOutlinePath,
 } from "../../engine/numberPuzzle/geometry";
 import { useTheme } from "../../hooks/useTheme";
+
+import { BOXES } from "./solver";
 
 /** The nine boxes, in two alternating shades. */
 const Boxes = ({ metrics }) => {

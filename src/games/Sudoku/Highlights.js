@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 import { Path } from "react-native-svg";
 
-import { BOXES } from "./solver";
 import { formatEllipse } from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
 import { getCellCenter } from "../../engine/cellGeometry";
@@ -13,6 +12,8 @@ import {
 } from "../../engine/numberPuzzle/geometry";
 import { hasValue } from "../../engine/numberPuzzle/masks";
 import { useTheme } from "../../hooks/useTheme";
+
+import { BOXES } from "./solver";
 
 // Shading each box separately keeps the shade off the lines between boxes.
 const getShadePath = (puzzle, metrics, selectedCell) => {

@@ -1,12 +1,13 @@
+import { COLORS } from "../../constants/colors";
+import { countCells, hasConflict } from "../../engine/numberPuzzle/constraints";
+import NumberPuzzle from "../../engine/numberPuzzle/NumberPuzzle";
+import { formatMessage } from "../../i18n";
+
 import Boxes from "./Boxes";
 import Digit from "./Digit";
 import DigitKey from "./DigitKey";
 import { createPuzzle } from "./game";
 import Highlights from "./Highlights";
-import { COLORS } from "../../constants/colors";
-import { countCells, hasConflict } from "../../engine/numberPuzzle/constraints";
-import NumberPuzzle from "../../engine/numberPuzzle/NumberPuzzle";
-import { formatMessage } from "../../i18n";
 
 const getKeyState = (_, { G }, value) => {
   const remainingCount = Math.max(0, 9 - countCells(G.values, value));

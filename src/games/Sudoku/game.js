@@ -1,8 +1,9 @@
-import LEVELS from "./levels.json";
-import { CONSTRAINTS, DIGITS, GRADE_TECHNIQUES, GRID } from "./solver";
 import { createPuzzleGame } from "../../engine/numberPuzzle/game";
 import { createGenerator, shuffleItems } from "../../engine/random";
 import { selectSymmetryMapping, transformCells } from "../../engine/symmetry";
+
+import LEVELS from "./levels.json";
+import { CONSTRAINTS, DIGITS, GRADE_TECHNIQUES, GRID } from "./solver";
 
 /** Returns `level`, rotated or reflected and with its digits permuted by `seed`. */
 export const createPuzzle = ({ level, seed }) => {

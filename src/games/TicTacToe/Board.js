@@ -1,6 +1,8 @@
 import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import GestureCell from "../../components/GestureCell";
+
 import { CELL_PITCH, getCellSquare, VIEW_WIDTH } from "./geometry";
 import { getCellLabel } from "./labels";
 import PlacedMark from "./PlacedMark";
@@ -8,7 +10,6 @@ import Shelf from "./Shelf";
 import Spectator from "./Spectator";
 import TileDecorations from "./TileDecorations";
 import Tray from "./Tray";
-import GestureCell from "../../components/GestureCell";
 
 const Cell = memo(function Cell({
   cell,

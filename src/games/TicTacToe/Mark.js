@@ -1,10 +1,11 @@
 import { memo } from "react";
 import Svg from "react-native-svg";
 
-import { listFaceLayers, MARK_SHAPES, MARK_VIEW_BOX } from "./markShapes";
 import Drawing from "../../components/Drawing";
 import { createStroke } from "../../components/Drawing/layers";
 import { OUTLINE_WIDTH } from "../../constants/theme";
+
+import { listFaceLayers, MARK_SHAPES, MARK_VIEW_BOX } from "./markShapes";
 
 /** A still X or O. */
 const Mark = ({ playerNumber, size }) => {

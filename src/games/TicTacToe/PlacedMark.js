@@ -10,10 +10,11 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
+import Drawing from "../../components/Drawing";
+
 import DrawnStroke, { DRAW_DURATION_MS } from "./DrawnStroke";
 import { getCellSquare, TILE_SIZE } from "./geometry";
 import { listFaceLayers, MARK_SHAPES, MARK_VIEW_BOX } from "./markShapes";
-import Drawing from "../../components/Drawing";
 
 const MARK_SIZE = TILE_SIZE - 6;
 // Part of the stroke shows in the first frame after the touch.

@@ -1,6 +1,7 @@
+import LineGamePlayfield from "../../engine/LineGamePlayfield";
+
 import { BOARD_KIT } from "./boardKit";
 import { DEFINITION } from "./game";
-import LineGamePlayfield from "../../engine/LineGamePlayfield";
 
 const Playfield = (props) => (
   <LineGamePlayfield definition={DEFINITION} boardKit={BOARD_KIT} {...props} />

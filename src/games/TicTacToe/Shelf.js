@@ -2,7 +2,6 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { SHELF_HEIGHT } from "./geometry";
 import Drawing from "../../components/Drawing";
 import { createShape, createStroke } from "../../components/Drawing/layers";
 import PopIn from "../../components/PopIn";
@@ -13,6 +12,8 @@ import { listIndexes } from "../../engine/grid";
 import { RECENT_ROUND_COUNT } from "../../engine/lineGame";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import { SHELF_HEIGHT } from "./geometry";
 
 const TROPHY_WIDTH = 33;
 const TROPHY_HEIGHT = 38;

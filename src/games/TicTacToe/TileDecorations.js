@@ -1,6 +1,13 @@
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import {
+  formatEllipse,
+  formatEllipsePair,
+} from "../../components/Drawing/layers";
+import { COLORS } from "../../constants/colors";
+import { useTheme } from "../../hooks/useTheme";
+
 import DrawnStroke, { DRAW_DURATION_MS } from "./DrawnStroke";
 import {
   formatCellShapes,
@@ -8,12 +15,6 @@ import {
   getCellPoint,
   VIEW_BOX,
 } from "./geometry";
-import {
-  formatEllipse,
-  formatEllipsePair,
-} from "../../components/Drawing/layers";
-import { COLORS } from "../../constants/colors";
-import { useTheme } from "../../hooks/useTheme";
 
 // How far the strike passes each end cell's centre, as a share of the line.
 const STRIKE_OVERSHOOT = 0.22;

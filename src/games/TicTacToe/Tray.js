@@ -2,7 +2,6 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
-import { formatCellShapes, formatTile, VIEW_BOX } from "./geometry";
 import Drawing from "../../components/Drawing";
 import {
   createFill,
@@ -13,6 +12,8 @@ import {
 import { COLORS, mixColors } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
+
+import { formatCellShapes, formatTile, VIEW_BOX } from "./geometry";
 
 const CELLS = listIndexes(9);
 const SIDE_PATH =

@@ -1,6 +1,7 @@
+import { createLineGame } from "../../engine/lineGame";
+
 import { selectCell } from "./bot";
 import * as rules from "./rules";
-import { createLineGame } from "../../engine/lineGame";
 
 const ROUND_POINTS = { win: 100, draw: 40, lose: 0 };
 

@@ -1,5 +1,6 @@
-import { GRID } from "./rules";
 import { getColumn, getRow } from "../../engine/grid";
+
+import { GRID } from "./rules";
 
 // Lengths are in drawing units, which a board scales by `width / VIEW_WIDTH`.
 export const VIEW_WIDTH = 360;

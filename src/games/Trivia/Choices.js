@@ -1,13 +1,14 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatGameMessage } from "./messages";
-import ResultMark, { getResultColor } from "./ResultMark";
 import SpringPressable from "../../components/SpringPressable";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+
+import { formatGameMessage } from "./messages";
+import ResultMark, { getResultColor } from "./ResultMark";
 
 // Green and coral are kept for the result.
 const CHOICE_COLORS = [COLORS.blue, COLORS.purple, COLORS.pink, COLORS.orange];

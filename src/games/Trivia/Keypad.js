@@ -2,11 +2,12 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { formatGameMessage } from "./messages";
 import Icon from "../../components/Icon";
 import Key from "../../components/Key";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
+
+import { formatGameMessage } from "./messages";
 
 const KEY_ROWS = [
   ["1", "2", "3", "backspace"],

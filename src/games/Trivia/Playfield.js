@@ -2,6 +2,19 @@ import { startTransition, useDeferredValue, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
+import Button from "../../components/Button";
+import FloatingLabels from "../../components/FloatingLabels";
+import Text from "../../components/Text";
+import { COLORS } from "../../constants/colors";
+import PlayfieldLayout from "../../engine/PlayfieldLayout";
+import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
+import { useFeedback } from "../../hooks/useFeedback";
+import { useShake } from "../../hooks/useShake";
+import { useStableCallback } from "../../hooks/useStableCallback";
+import { formatMessage } from "../../i18n";
+
 import Choices from "./Choices";
 import { applyKey } from "./entry";
 import {
@@ -22,18 +35,6 @@ import {
 } from "./messages";
 import ProgressTrack from "./ProgressTrack";
 import QuestionCard from "./QuestionCard";
-import Button from "../../components/Button";
-import FloatingLabels from "../../components/FloatingLabels";
-import Text from "../../components/Text";
-import { COLORS } from "../../constants/colors";
-import PlayfieldLayout from "../../engine/PlayfieldLayout";
-import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
-import { useFeedback } from "../../hooks/useFeedback";
-import { useShake } from "../../hooks/useShake";
-import { useStableCallback } from "../../hooks/useStableCallback";
-import { formatMessage } from "../../i18n";
 
 const ACTION_HEIGHT = 46;
 const MAX_ACTION_HEIGHT = 76;

@@ -1,13 +1,14 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { countCorrect, QUESTION_COUNT } from "./game";
-import { formatGameMessage } from "./messages";
-import ResultMark from "./ResultMark";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
+
+import { countCorrect, QUESTION_COUNT } from "./game";
+import { formatGameMessage } from "./messages";
+import ResultMark from "./ResultMark";
 
 const NumberDisc = memo(function NumberDisc({ number, isCurrent, size }) {
   const theme = useTheme();

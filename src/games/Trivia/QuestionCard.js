@@ -1,11 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatGameMessage } from "./messages";
-import ResultMark, { getResultColor } from "./ResultMark";
-import { formatSigned } from "./sums";
-import TopicLabel from "./TopicLabel";
-import { TOPICS } from "./topics";
 import Panel from "../../components/Panel";
 import PopOnChange from "../../components/PopOnChange";
 import Sunburst from "../../components/Sunburst";
@@ -13,6 +8,12 @@ import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH, RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+
+import { formatGameMessage } from "./messages";
+import ResultMark, { getResultColor } from "./ResultMark";
+import { formatSigned } from "./sums";
+import TopicLabel from "./TopicLabel";
+import { TOPICS } from "./topics";
 
 // The card's height, at a `scale` of 1, from which the emblem sits above the topic's name.
 const MIN_STACKED_HEIGHT = 196;

@@ -2,10 +2,11 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
-import { formatGameMessage } from "./messages";
-import { TOPICS } from "./topics";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
+
+import { formatGameMessage } from "./messages";
+import { TOPICS } from "./topics";
 
 /** The topic's emblem and name, side by side or, with `isStacked`, one above the other. */
 const TopicLabel = ({ topic, isStacked, scale }) => {

@@ -1,10 +1,11 @@
 import { INVALID_MOVE } from "boardgame.io/core";
 
-import { QUESTION_POOLS } from "./questionPools";
-import { createSum } from "./sums";
 import { DIFFICULTIES } from "../../constants/games";
 import { getPoolItem } from "../../engine/contentPool";
 import { createGenerator, shuffleItems } from "../../engine/random";
+
+import { QUESTION_POOLS } from "./questionPools";
+import { createSum } from "./sums";
 
 export const QUESTION_COUNT = 10;
 export const PASS_COUNT = 7;

@@ -1,3 +1,5 @@
+import { formatMessage } from "../../i18n";
+
 import {
   countCorrect,
   getAnswerPoints,
@@ -6,7 +8,6 @@ import {
   QUESTION_COUNT,
 } from "./game";
 import { formatSigned } from "./sums";
-import { formatMessage } from "../../i18n";
 
 const MIN_CELEBRATED_RUN_LENGTH = 3;
 

@@ -1,3 +1,5 @@
+import { DIFFICULTIES } from "../../constants/games";
+
 import animals from "./questions/animals.json";
 import arts from "./questions/arts.json";
 import body from "./questions/body.json";
@@ -10,7 +12,6 @@ import science from "./questions/science.json";
 import space from "./questions/space.json";
 import sports from "./questions/sports.json";
 import stories from "./questions/stories.json";
-import { DIFFICULTIES } from "../../constants/games";
 
 const QUESTIONS_BY_TOPIC = {
   animals,

@@ -2,8 +2,6 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { GRID, HOLE_INDEXES } from "./game";
-import { getHoleCenter, HOLE_UNITS } from "./geometry";
 import Drawing from "../../components/Drawing";
 import {
   createFill,
@@ -15,6 +13,9 @@ import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH, RADII } from "../../constants/theme";
 import { getColumn, listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
+
+import { GRID, HOLE_INDEXES } from "./game";
+import { getHoleCenter, HOLE_UNITS } from "./geometry";
 
 const SOIL_COLOR = "#D6A273";
 const SOIL_SHADOW_COLOR = "#A9764F";

@@ -2,12 +2,13 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { GRID } from "./game";
-import { getHoleCenter, getPose } from "./geometry";
-import Occupant from "./Occupant";
 import GestureCell from "../../components/GestureCell";
 import { getColumn, getRow } from "../../engine/grid";
 import { formatMessage } from "../../i18n";
+
+import { GRID } from "./game";
+import { getHoleCenter, getPose } from "./geometry";
+import Occupant from "./Occupant";
 
 // The front of the mound hides the edge at which the occupant is clipped.
 const VISIBLE_HEIGHT_RATIO = 0.89;

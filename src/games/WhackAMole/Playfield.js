@@ -3,17 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
-import * as rules from "./game";
-import { GardenBack, GardenFront } from "./Garden";
-import {
-  findNearestHole,
-  getGardenMetrics,
-  getHoleCenter,
-  HOLE_UNITS,
-} from "./geometry";
-import Hole from "./Hole";
-import Mallet from "./Mallet";
-import RoundMeters from "./RoundMeters";
 import BoardBanner from "../../components/BoardBanner";
 import FloatingLabels from "../../components/FloatingLabels";
 import { COLORS } from "../../constants/colors";
@@ -25,6 +14,18 @@ import { useTouchGesture } from "../../engine/useTouchGesture";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
 import { formatMessage } from "../../i18n";
+
+import * as rules from "./game";
+import { GardenBack, GardenFront } from "./Garden";
+import {
+  findNearestHole,
+  getGardenMetrics,
+  getHoleCenter,
+  HOLE_UNITS,
+} from "./geometry";
+import Hole from "./Hole";
+import Mallet from "./Mallet";
+import RoundMeters from "./RoundMeters";
 
 const LABEL_COLORS = {
   mole: COLORS.white,

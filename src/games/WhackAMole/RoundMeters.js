@@ -2,13 +2,6 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import {
-  getMultiplier,
-  HITS_PER_MULTIPLIER,
-  MAX_MULTIPLIER,
-  ROUND_STEPS,
-  WARNING_SECONDS,
-} from "./game";
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
 import PopOnChange from "../../components/PopOnChange";
@@ -18,6 +11,14 @@ import { listIndexes } from "../../engine/grid";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import {
+  getMultiplier,
+  HITS_PER_MULTIPLIER,
+  MAX_MULTIPLIER,
+  ROUND_STEPS,
+  WARNING_SECONDS,
+} from "./game";
 
 const Meter = ({ label, icon, value, isValueAnimated, height, children }) => (
   <Panel

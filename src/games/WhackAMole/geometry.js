@@ -1,7 +1,8 @@
 "worklet";
 
-import { GRID, PHASE_STEPS } from "./game";
 import { getCellIndex, getColumn, getRow } from "../../engine/grid";
+
+import { GRID, PHASE_STEPS } from "./game";
 
 /** The side of the square that a hole and its occupant are drawn in. */
 export const HOLE_UNITS = 100;

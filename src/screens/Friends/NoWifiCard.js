@@ -1,9 +1,10 @@
-import StateCard from "./StateCard";
 import Button from "../../components/Button";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
 import { navigateHome } from "../navigation";
+
+import StateCard from "./StateCard";
 
 const NoWifiCard = () => (
   <StateCard

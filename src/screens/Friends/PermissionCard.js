@@ -1,8 +1,9 @@
-import StateCard from "./StateCard";
 import Button from "../../components/Button";
 import { COLORS } from "../../constants/colors";
 import { useServices } from "../../hooks/useServices";
 import { formatMessage } from "../../i18n";
+
+import StateCard from "./StateCard";
 
 const PermissionCard = () => {
   const { network } = useServices();

@@ -1,11 +1,12 @@
 import { Redirect } from "expo-router";
 import { useEffect, useState } from "react";
 
-import { usePlayer } from "./usePlayer";
 import KeepAwake from "../../components/KeepAwake";
 import Screen from "../../components/Screen";
 import { COLORS } from "../../constants/colors";
 import { useRenderError } from "../../engine/useRenderError";
+
+import { usePlayer } from "./usePlayer";
 
 /**
  * Shows the default export of `loadRoom()`. The router evaluates every route at

@@ -1,6 +1,5 @@
 import { useEffect } from "react";
 
-import RoomList from "./RoomList";
 import Button from "../../components/Button";
 import { COLORS } from "../../constants/colors";
 import { createGuest } from "../../friends/guest";
@@ -15,6 +14,8 @@ import Spinner from "../Friends/Spinner";
 import StateCard from "../Friends/StateCard";
 import { useFriendsMachine } from "../Friends/useFriendsMachine";
 import FriendsMatch from "../FriendsMatch";
+
+import RoomList from "./RoomList";
 
 const FAILURE_EXPRESSIONS = {
   declined: "sad",

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import GameChoice from "./GameChoice";
 import Button from "../../components/Button";
 import Icon from "../../components/Icon";
 import Mascot from "../../components/Mascot";
@@ -12,6 +11,8 @@ import { GAMES } from "../../games/catalog";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
+
+import GameChoice from "./GameChoice";
 
 export const FRIENDS_GAMES = GAMES.filter((game) => game.supportsFriends);
 

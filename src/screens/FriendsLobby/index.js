@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import LobbyMenu, { FRIENDS_GAMES } from "./LobbyMenu";
 import { createPermissionCheck } from "../../friends/permissionCheck";
 import { formatMessage } from "../../i18n";
 import FriendsScreen from "../Friends/FriendsScreen";
@@ -10,6 +9,8 @@ import { useFriendsMachine } from "../Friends/useFriendsMachine";
 import { usePlayer } from "../Friends/usePlayer";
 import FriendsName from "../FriendsName";
 import { navigateBack } from "../navigation";
+
+import LobbyMenu, { FRIENDS_GAMES } from "./LobbyMenu";
 
 const Lobby = ({ playerName }) => {
   const { state, isWifiConnected } = useFriendsMachine((link) =>

@@ -2,8 +2,6 @@ import { Stack } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getMatchStatus } from "./status";
-import { useRoundEvents } from "./useRoundEvents";
 import Button from "../../components/Button";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import Dialog from "../../components/Dialog";
@@ -19,6 +17,9 @@ import { useBackButton } from "../../hooks/useBackButton";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { formatMessage } from "../../i18n";
 import { leaveRoom } from "../Friends/leaveRoom";
+
+import { getMatchStatus } from "./status";
+import { useRoundEvents } from "./useRoundEvents";
 
 const BOARD_KITS = { connect4: CONNECT_FOUR_KIT, tictactoe: TIC_TAC_TOE_KIT };
 const SCREEN_OPTIONS = { gestureEnabled: false };

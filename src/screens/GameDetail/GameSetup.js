@@ -11,6 +11,7 @@ import { selectLevelProgress } from "../../store/levelProgress";
 import { savedGameDiscarded, selectSavedOptions } from "../../store/savedGames";
 import { getPlayRoute, navigateBack } from "../navigation";
 import { preloadPlayfield } from "../playfieldModules";
+
 import DetailLayout from "./DetailLayout";
 import GameSummary from "./GameSummary";
 import LevelPicker from "./LevelPicker";

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import LevelButton from "./LevelButton";
 import Button from "../../components/Button";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { formatMessage } from "../../i18n";
+
+import LevelButton from "./LevelButton";
 
 const COLUMN_COUNT = 5;
 const CELL_PADDING = 6;

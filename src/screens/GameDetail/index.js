@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 
 import { findGame } from "../../games/catalog";
 import Problem from "../Problem";
+
 import GameSetup from "./GameSetup";
 
 const GameDetail = () => {

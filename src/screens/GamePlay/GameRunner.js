@@ -7,6 +7,7 @@ import { useServices } from "../../hooks/useServices";
 import { selectSavedGame } from "../../store/savedGames";
 import { usePlayfieldModule } from "../playfieldModules";
 import Problem from "../Problem";
+
 import { createPlaySession } from "./playSession";
 import SessionView from "./SessionView";
 

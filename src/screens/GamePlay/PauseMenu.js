@@ -6,6 +6,7 @@ import Dialog from "../../components/Dialog";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
 import { navigateBack } from "../navigation";
+
 import HelpDialog from "./HelpDialog";
 
 const PauseMenu = ({ game, session, onResume, onRestart }) => {

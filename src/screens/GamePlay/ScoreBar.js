@@ -1,12 +1,13 @@
 import { useEffect, useReducer, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Counter from "./Counter";
 import Button from "../../components/Button";
 import Panel from "../../components/Panel";
 import Text from "../../components/Text";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { formatDuration, formatInteger, formatMessage } from "../../i18n";
+
+import Counter from "./Counter";
 
 export const SCORE_BAR_HEIGHT = 50;
 

@@ -2,11 +2,6 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Countdown from "./Countdown";
-import PauseMenu from "./PauseMenu";
-import ScoreBar, { SCORE_BAR_HEIGHT } from "./ScoreBar";
-import StartPrompt from "./StartPrompt";
-import { usePhase } from "./usePhase";
 import KeepAwake from "../../components/KeepAwake";
 import Screen from "../../components/Screen";
 import { FontScalingContext } from "../../components/Text";
@@ -18,6 +13,12 @@ import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
+
+import Countdown from "./Countdown";
+import PauseMenu from "./PauseMenu";
+import ScoreBar, { SCORE_BAR_HEIGHT } from "./ScoreBar";
+import StartPrompt from "./StartPrompt";
+import { usePhase } from "./usePhase";
 
 const DEFAULT_RESULT_DELAY_MS = 1400;
 const BAR_GAP = 14;

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import { findGame } from "../../games/catalog";
 import { selectLevelProgress } from "../../store/levelProgress";
 import Problem from "../Problem";
+
 import GameRunner from "./GameRunner";
 import { parseOptions } from "./options";
 

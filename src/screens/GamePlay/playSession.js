@@ -1,10 +1,11 @@
 import uuid from "react-native-uuid";
 
-import { createStopwatch } from "./stopwatch";
 import { levelCompleted } from "../../store/actions";
 import { contentCursorChanged } from "../../store/contentCursors";
 import { gameSaved, savedGameDiscarded } from "../../store/savedGames";
 import { recordSession } from "../../store/thunks";
+
+import { createStopwatch } from "./stopwatch";
 
 /**
  * Creates one play of `game`, new with `newOptions` or continued from `savedGame`.

@@ -10,6 +10,7 @@ import { formatMessage } from "../../i18n";
 import { formatLocalDate } from "../../store/dates";
 import { selectGameIdsPlayedOn } from "../../store/sessions";
 import { getPlayRoute } from "../navigation";
+
 import { selectChallengeGame } from "./quickChallenge";
 
 const PlayButtons = ({ style }) => {

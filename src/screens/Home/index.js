@@ -3,12 +3,6 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import CategoryChips from "./CategoryChips";
-import GameCard, { CARD_MARGIN } from "./GameCard";
-import PlayButtons from "./PlayButtons";
-import { filterGames } from "./search";
-import SearchField from "./SearchField";
-import TopBar from "./TopBar";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
@@ -18,6 +12,13 @@ import { GAMES } from "../../games/catalog";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { formatMessage } from "../../i18n";
 import { preferencesChanged } from "../../store/preferences";
+
+import CategoryChips from "./CategoryChips";
+import GameCard, { CARD_MARGIN } from "./GameCard";
+import PlayButtons from "./PlayButtons";
+import { filterGames } from "./search";
+import SearchField from "./SearchField";
+import TopBar from "./TopBar";
 
 const MIN_COLUMN_WIDTH = 200;
 

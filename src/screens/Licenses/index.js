@@ -9,6 +9,7 @@ import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
 import ScrollingPage from "../ScrollingPage";
+
 import licenses from "./licenses.json";
 
 const Notice = ({ name, text }) => {

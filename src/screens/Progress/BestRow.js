@@ -1,10 +1,11 @@
 import { useSelector } from "react-redux";
 
-import { formatDay } from "./dateFormats";
-import GameRow from "./GameRow";
 import Text from "../../components/Text";
 import { formatMessage, formatScore } from "../../i18n";
 import { selectLatestBestScore } from "../../store/bestScores";
+
+import { formatDay } from "./dateFormats";
+import GameRow from "./GameRow";
 
 const formatCaption = (best) => {
   if (!best) {

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatDay, getDayOfMonth } from "./dateFormats";
 import DayMarker from "../../components/DayMarker";
 import Text from "../../components/Text";
 import { listIndexes } from "../../engine/grid";
 import { useCurrentDate } from "../../hooks/useCurrentDate";
 import { formatMessage } from "../../i18n";
 import { addDaysToDate, getWeekdayIndex } from "../../store/dates";
+
+import { formatDay, getDayOfMonth } from "./dateFormats";
 
 const WEEK_COUNT = 4;
 const MARKER_SIZE = 33;

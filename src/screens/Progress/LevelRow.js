@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import GameRow from "./GameRow";
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage } from "../../i18n";
 import { selectLevelProgress } from "../../store/levelProgress";
+
+import GameRow from "./GameRow";
 
 const LevelRow = ({ game }) => {
   const theme = useTheme();

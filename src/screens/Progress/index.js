@@ -13,6 +13,7 @@ import { useStreakLength } from "../../hooks/useStreakLength";
 import { formatMessage } from "../../i18n";
 import { navigateHome } from "../navigation";
 import ScrollingPage from "../ScrollingPage";
+
 import BestRow from "./BestRow";
 import Calendar from "./Calendar";
 import LevelRow from "./LevelRow";

@@ -3,7 +3,6 @@ import { useEffect } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import animation from "./celebration.json";
 import Mascot from "../../components/Mascot";
 import PopIn from "../../components/PopIn";
 import Text from "../../components/Text";
@@ -12,6 +11,8 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { formatMessage } from "../../i18n";
+
+import animation from "./celebration.json";
 
 const DURATION_MS = (animation.op / animation.fr) * 1000;
 

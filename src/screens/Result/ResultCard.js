@@ -11,6 +11,7 @@ import { useScreenSize } from "../../hooks/useScreenSize";
 import { formatMessage, formatScore } from "../../i18n";
 import { selectLevelProgress } from "../../store/levelProgress";
 import { getPlayRoute, navigateHome } from "../navigation";
+
 import { getCardProps, getSubtitle, hasScore } from "./appearance";
 import PlayerScores from "./PlayerScores";
 import SoloStatistics from "./SoloStatistics";

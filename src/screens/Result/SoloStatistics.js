@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
-import WeekStrip from "./WeekStrip";
 import Statistic from "../../components/Statistic";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useStreakLength } from "../../hooks/useStreakLength";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage, formatScore } from "../../i18n";
+
+import WeekStrip from "./WeekStrip";
 
 const SoloStatistics = ({ game, previousBestValue }) => {
   const theme = useTheme();

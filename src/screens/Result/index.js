@@ -3,13 +3,14 @@ import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
+import Screen from "../../components/Screen";
+import { findGame } from "../../games/catalog";
+import { formatScore } from "../../i18n";
+
 import { isRecord } from "./appearance";
 import Celebration from "./Celebration";
 import Confetti from "./Confetti";
 import ResultCard from "./ResultCard";
-import Screen from "../../components/Screen";
-import { findGame } from "../../games/catalog";
-import { formatScore } from "../../i18n";
 
 const Result = () => {
   const lastResult = useSelector((state) => state.transient.lastResult);

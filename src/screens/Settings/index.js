@@ -18,6 +18,7 @@ import { scoresReset } from "../../store/actions";
 import { preferencesChanged, selectPreferences } from "../../store/preferences";
 import PlayerNameForm from "../PlayerNameForm";
 import ScrollingPage from "../ScrollingPage";
+
 import SettingRow from "./SettingRow";
 import Toggle from "./Toggle";
 

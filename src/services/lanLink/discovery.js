@@ -1,8 +1,9 @@
+import { parseRoomReply } from "../../friends/messages";
+
 import { decodeDatagram } from "./framing";
 import { startProber } from "./prober";
 import { createRateLimiter } from "./rateLimiter";
 import { createRoomDirectory } from "./roomDirectory";
-import { parseRoomReply } from "../../friends/messages";
 
 const SWEEP_INTERVAL_MS = 3000;
 const REFRESH_INTERVAL_MS = 1000;

@@ -1,6 +1,5 @@
 import fc from "fast-check";
 
-import { getAutopilotInput } from "./autopilot";
 import { getCellIndex, listEdgeNeighbors } from "../../../src/engine/grid";
 import { createBall } from "../../../src/engine/paddle";
 import {
@@ -13,6 +12,8 @@ import { getMultiplier } from "../../../src/games/BrickBreaker/damage";
 import * as rules from "../../../src/games/BrickBreaker/game";
 import { STAGES } from "../../../src/games/BrickBreaker/stages";
 import { findOutcome, runSteps } from "../../support/realTime";
+
+import { getAutopilotInput } from "./autopilot";
 
 const CENTER_CELL = getCellIndex(GRID, 5, 4);
 const CORNER_CELL = 0;

@@ -1,6 +1,5 @@
 import fc from "fast-check";
 
-import { createRows, selectCommands } from "./autopilot";
 import * as rules from "../../../src/games/FallingBlocks/game";
 import {
   getCollapseLag,
@@ -14,6 +13,8 @@ import {
   PIECE_TYPES,
 } from "../../../src/games/FallingBlocks/well";
 import { findOutcome, runSteps } from "../../support/realTime";
+
+import { createRows, selectCommands } from "./autopilot";
 
 const COMMANDS = ["left", "right", "down", "rotate", "drop", "hold"];
 const LANDED_SQUARE = { type: "O", rotation: 0, x: 4, y: 16 };

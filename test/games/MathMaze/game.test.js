@@ -1,4 +1,3 @@
-import { SAMPLE_MAZE } from "./sampleMaze";
 import { createGameClient } from "../../../src/engine/gameClient";
 import { getAdvice } from "../../../src/games/MathMaze/coach";
 import { createGame } from "../../../src/games/MathMaze/game";
@@ -8,6 +7,8 @@ import {
   isValidPath,
   listOpenNeighbors,
 } from "../../../src/games/MathMaze/maze";
+
+import { SAMPLE_MAZE } from "./sampleMaze";
 
 const playPath = (maze, path) => {
   const game = { ...createGame(), setup: () => ({ maze, path: [0] }) };

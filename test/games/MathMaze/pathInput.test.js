@@ -1,6 +1,5 @@
 import fc from "fast-check";
 
-import { SAMPLE_MAZE } from "./sampleMaze";
 import { createMaze } from "../../../src/games/MathMaze/game";
 import { isValidPath } from "../../../src/games/MathMaze/maze";
 import {
@@ -8,6 +7,8 @@ import {
   listCrossedCells,
   tapCell,
 } from "../../../src/games/MathMaze/pathInput";
+
+import { SAMPLE_MAZE } from "./sampleMaze";
 
 const dragPath = (path, cells) => dragThroughCells(SAMPLE_MAZE, path, cells);
 

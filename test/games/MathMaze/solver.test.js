@@ -1,9 +1,10 @@
-import { SAMPLE_MAZE } from "./sampleMaze";
 import { isHintPending } from "../../../src/games/MathMaze/coach";
 import { createMaze } from "../../../src/games/MathMaze/game";
 import LEVELS from "../../../src/games/MathMaze/levels.json";
 import { isWinningPath } from "../../../src/games/MathMaze/maze";
 import { findHint } from "../../../src/games/MathMaze/solver";
+
+import { SAMPLE_MAZE } from "./sampleMaze";
 
 test("a hint points to the first wrong step", () => {
   expect(findHint(SAMPLE_MAZE, [0, 1, 2, 5])).toEqual({

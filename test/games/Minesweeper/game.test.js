@@ -1,4 +1,3 @@
-import { createBoardClient, parseBoard } from "./boards";
 import { createGameClient } from "../../../src/engine/gameClient";
 import {
   createGame,
@@ -11,6 +10,8 @@ import {
   getCellKind,
   OPEN,
 } from "../../../src/games/Minesweeper/minefield";
+
+import { createBoardClient, parseBoard } from "./boards";
 
 const playMove = (rows, moveName, cell) => {
   const client = createBoardClient(rows);

@@ -1,9 +1,10 @@
-import { parseBoard } from "./boards";
-import { getFirstCell, isSolvableByDeduction } from "./deductionChecker";
 import { listIndexes } from "../../../src/engine/grid";
 import { generateValues } from "../../../src/games/Minesweeper/generator";
 import { LEVELS } from "../../../src/games/Minesweeper/levels";
 import { MINE } from "../../../src/games/Minesweeper/minefield";
+
+import { parseBoard } from "./boards";
+import { getFirstCell, isSolvableByDeduction } from "./deductionChecker";
 
 // bench/games/minesweeper.js checks 200 boards on each level.
 const SAMPLE_SIZE = 9;

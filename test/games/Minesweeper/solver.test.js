@@ -1,6 +1,5 @@
 import fc from "fast-check";
 
-import { getHintMove, parseBoard } from "./boards";
 import { createGameClient } from "../../../src/engine/gameClient";
 import {
   advanceHint,
@@ -9,6 +8,8 @@ import {
 import { createGame } from "../../../src/games/Minesweeper/game";
 import { COVERED, MINE } from "../../../src/games/Minesweeper/minefield";
 import { findHint, isSolvable } from "../../../src/games/Minesweeper/solver";
+
+import { getHintMove, parseBoard } from "./boards";
 
 test.each([
   ["singleMine", ["*oo", "ooo"], [1], [], [0]],

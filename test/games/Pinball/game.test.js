@@ -1,6 +1,5 @@
 import fc from "fast-check";
 
-import { createRandomPlayer, simulateGames } from "./simulation";
 import { STEPS_PER_SECOND } from "../../../src/engine/timestep";
 import * as rules from "../../../src/games/Pinball/game";
 import {
@@ -9,6 +8,8 @@ import {
   FLIPPER_TAPER,
 } from "../../../src/games/Pinball/table";
 import { findOutcome, runSteps } from "../../support/realTime";
+
+import { createRandomPlayer, simulateGames } from "./simulation";
 
 const HOLD_LEFT = { isLeftPressed: true };
 const DRAINING = { x: 92, y: 355, velocityY: 200 };

@@ -1,10 +1,11 @@
 import fc from "fast-check";
 
-import { createSimulatedPlayer, PLAYER_PROFILES } from "./simulatedPlayer";
 import { createBall } from "../../../src/engine/paddle";
 import { predictInterceptX } from "../../../src/games/Pong/computer";
 import * as rules from "../../../src/games/Pong/game";
 import { findOutcome, runSteps } from "../../support/realTime";
+
+import { createSimulatedPlayer, PLAYER_PROFILES } from "./simulatedPlayer";
 
 const createRally = (ballFields, options, fields) => ({
   ...rules.createInitialState({

@@ -1,9 +1,10 @@
 import fc from "fast-check";
 
-import { selectDirection } from "./autopilot";
 import { getCellIndex } from "../../../src/engine/grid";
 import * as rules from "../../../src/games/Snake/game";
 import { findOutcome, runSteps } from "../../support/realTime";
+
+import { selectDirection } from "./autopilot";
 
 const MOVE_STEPS = rules.getMoveSteps(0);
 

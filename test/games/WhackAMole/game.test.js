@@ -1,6 +1,5 @@
 import fc from "fast-check";
 
-import { createTap, listAccurateTaps } from "./autopilot";
 import * as rules from "../../../src/games/WhackAMole/game";
 import {
   findNearestHole,
@@ -8,6 +7,8 @@ import {
   getHoleCenter,
 } from "../../../src/games/WhackAMole/geometry";
 import { findOutcome, runSteps } from "../../support/realTime";
+
+import { createTap, listAccurateTaps } from "./autopilot";
 
 const MOLE_HOLE = 1;
 const FRIEND_HOLE = 11;

@@ -1,3 +1,5 @@
+import { createFakeLan } from "../../../dev/fakeLanLink";
+
 import {
   advanceTime,
   connectPair,
@@ -9,7 +11,6 @@ import {
 import { createLoopbackNetwork } from "./support/loopbackNetwork";
 import { createNativePhone } from "./support/nativePhone";
 import { createVirtualNetwork } from "./support/virtualNetwork";
-import { createFakeLan } from "../../../dev/fakeLanLink";
 
 /** The first link is the host's. */
 const createNativeNetwork = (hostPlatform, guestPlatform) => {

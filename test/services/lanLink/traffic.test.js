@@ -1,13 +1,14 @@
 import dgram from "node:dgram";
 import net from "node:net";
 
+import { createGuest } from "../../../src/friends/guest";
+import { createHost } from "../../../src/friends/host";
+
 import { advanceTime, installFakeTimers } from "./support/linkHelpers";
 import {
   createLoopbackNetwork,
   LOOPBACK_ADDRESS,
 } from "./support/loopbackNetwork";
-import { createGuest } from "../../../src/friends/guest";
-import { createHost } from "../../../src/friends/host";
 
 let network, capture, host, guest, rawSockets;
 
