@@ -36,6 +36,8 @@ module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "ios/", "android/"]),
   expoConfig,
   {
+    // Without this, the cycle check parses every imported package.
+    settings: { "import/ignore": ["node_modules", "\\.(json|ttf|webp)$"] },
     rules: {
       eqeqeq: "error",
       "no-shadow": "error",
@@ -59,7 +61,7 @@ module.exports = defineConfig([
   {
     files: ["src/**"],
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       "import/no-restricted-paths": [
         "error",
         {

@@ -3,14 +3,27 @@ const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
-// Game Detail preloads a playfield, which must then evaluate all that it imports.
-const EAGER_DIRECTORIES = ["src/games", "src/engine"];
+// The entry points need their imports in order, and a playfield must be ready
+// to draw once Game Detail has preloaded it.
+const EAGER_FILES = ["index.js", "dev/index.js"];
+const EAGER_DIRECTORIES = [
+  "src/components",
+  "src/engine",
+  "src/games",
+  "src/screens/GamePlay",
+  "node_modules/react-native-gesture-handler/lib/module",
+  "node_modules/react-native-gesture-handler/src",
+];
 
-const eagerFiles = EAGER_DIRECTORIES.flatMap((directory) =>
+const listFiles = (directory) =>
   readdirSync(path.join(__dirname, directory), { recursive: true }).map(
-    (file) => path.join(__dirname, directory, file)
-  )
-);
+    (file) => path.join(directory, file)
+  );
+
+const eagerFiles = [
+  ...EAGER_FILES,
+  ...EAGER_DIRECTORIES.flatMap(listFiles),
+].map((file) => path.join(__dirname, file));
 
 const config = getDefaultConfig(__dirname);
 

@@ -1,7 +1,6 @@
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useColorScheme } from "react-native";
 import { Provider } from "react-redux";
 
 import { DARK_THEME, FONTS, LIGHT_THEME } from "./constants/theme";
@@ -30,16 +29,12 @@ const AppProviders = ({ services, children }) => {
     return null;
   }
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <ServicesContext value={services}>
-        <ThemeContext value={theme}>
-          <Provider store={store}>{children}</Provider>
-        </ThemeContext>
-      </ServicesContext>
-    </GestureHandlerRootView>
+    <ServicesContext value={services}>
+      <ThemeContext value={theme}>
+        <Provider store={store}>{children}</Provider>
+      </ThemeContext>
+    </ServicesContext>
   );
 };
-
-const styles = StyleSheet.create({ root: { flex: 1 } });
 
 export default AppProviders;

@@ -14,6 +14,7 @@ import { usePaddleGesture } from "../../engine/usePaddleGesture";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import { useShake } from "../../hooks/useShake";
 import { formatMessage } from "../../i18n";
+
 import AimGuide from "./AimGuide";
 import Backdrop from "./Backdrop";
 import BallLayer from "./BallLayer";

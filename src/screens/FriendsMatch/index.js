@@ -5,8 +5,9 @@ import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import Dialog from "../../components/Dialog";
+import GameContainer from "../../components/GameContainer";
 import Screen from "../../components/Screen";
-import Text, { FontScalingContext } from "../../components/Text";
+import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { SCREEN_PADDING } from "../../constants/theme";
 import LineGameView from "../../engine/LineGameView";
@@ -102,53 +103,51 @@ const FriendsMatch = ({ machine, status, match }) => {
   return (
     <Screen color={game.color} overlay={renderDialog()}>
       <Stack.Screen options={SCREEN_OPTIONS} />
-      <FontScalingContext value={false}>
-        <View testID="game-play" style={styles.content}>
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" size={isTablet ? 34 : 24}>
-              {game.title}
-            </Text>
-            <Button
-              label={formatMessage("friends.match.leave")}
-              color={COLORS.coral}
-              size="small"
-              onPress={requestLeave}
-              style={styles.leave}
-            />
-          </View>
-          <LineGameView
-            boardKit={boardKit}
-            size={{
-              width: width - 2 * SCREEN_PADDING,
-              height: height - HEADER_HEIGHT - BOTTOM_MARGIN,
-            }}
-            board={match.board}
-            lastCell={match.lastCell}
-            outcome={outcome}
-            roundNumber={match.roundNumber}
-            turnNumber={match.isLocalTurn ? localNumber : friendNumber}
-            turnCaption={formatMessage(
-              match.isLocalTurn ? "common.yourTurn" : "friends.match.playing"
-            )}
-            canMove={match.canMove}
-            players={[
-              {
-                number: localNumber,
-                name: match.localName,
-                winCount: tally.local,
-              },
-              {
-                number: friendNumber,
-                name: friendName,
-                winCount: tally.friend,
-              },
-            ]}
-            status={getMatchStatus(match, hasFriendLeft, boardKit.messageScope)}
-            renderActions={renderRematchButton}
-            onMove={machine.playMove}
+      <GameContainer style={styles.content}>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" size={isTablet ? 34 : 24}>
+            {game.title}
+          </Text>
+          <Button
+            label={formatMessage("friends.match.leave")}
+            color={COLORS.coral}
+            size="small"
+            onPress={requestLeave}
+            style={styles.leave}
           />
         </View>
-      </FontScalingContext>
+        <LineGameView
+          boardKit={boardKit}
+          size={{
+            width: width - 2 * SCREEN_PADDING,
+            height: height - HEADER_HEIGHT - BOTTOM_MARGIN,
+          }}
+          board={match.board}
+          lastCell={match.lastCell}
+          outcome={outcome}
+          roundNumber={match.roundNumber}
+          turnNumber={match.isLocalTurn ? localNumber : friendNumber}
+          turnCaption={formatMessage(
+            match.isLocalTurn ? "common.yourTurn" : "friends.match.playing"
+          )}
+          canMove={match.canMove}
+          players={[
+            {
+              number: localNumber,
+              name: match.localName,
+              winCount: tally.local,
+            },
+            {
+              number: friendNumber,
+              name: friendName,
+              winCount: tally.friend,
+            },
+          ]}
+          status={getMatchStatus(match, hasFriendLeft, boardKit.messageScope)}
+          renderActions={renderRematchButton}
+          onMove={machine.playMove}
+        />
+      </GameContainer>
     </Screen>
   );
 };

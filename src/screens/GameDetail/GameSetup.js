@@ -36,7 +36,7 @@ const GameSetup = ({ game }) => {
 
   useEffect(() => {
     // Game Play repeats a failed load and shows the error screen.
-    Promise.allSettled([preloadPlayfield(game)]);
+    Promise.allSettled([import("../GamePlay"), preloadPlayfield(game)]);
   }, [game]);
 
   const startGame = () => {

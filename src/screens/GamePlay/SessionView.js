@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import GameContainer from "../../components/GameContainer";
 import KeepAwake from "../../components/KeepAwake";
 import Screen from "../../components/Screen";
-import { FontScalingContext } from "../../components/Text";
 import { SCREEN_PADDING } from "../../constants/theme";
 import { BoardOverlayContext } from "../../engine/BoardOverlay";
 import { useBackButton } from "../../hooks/useBackButton";
@@ -88,43 +88,41 @@ const SessionView = ({ game, session, Playfield, onRestart }) => {
 
   return (
     <Screen color={game.color} overlay={pauseMenu}>
-      <FontScalingContext value={false}>
-        <View testID="game-play" style={styles.content}>
-          <ScoreBar
-            game={game}
-            session={session}
-            phase={phase}
-            onPause={pauseGame}
-          />
-          <View
-            onStartShouldSetResponderCapture={handleTouchStart}
-            style={[styles.playArea, phase === "paused" && styles.hidden]}
-          >
-            <BoardOverlayContext value={boardOverlays[phase] ?? null}>
-              <Playfield
-                options={session.options}
-                savedState={session.savedState}
-                contentCursor={session.contentCursor}
-                isPaused={isPaused}
-                size={{
-                  width: screenSize.width - 2 * SCREEN_PADDING,
-                  height:
-                    screenSize.height -
-                    SCORE_BAR_HEIGHT -
-                    BAR_GAP -
-                    BOTTOM_MARGIN,
-                }}
-                onScoreChange={session.setScore}
-                onSave={session.saveState}
-                onTimePenalty={session.addTimePenalty}
-                onLevelComplete={session.completeLevel}
-                onCursorChange={session.setContentCursor}
-                onEnd={handleEnd}
-              />
-            </BoardOverlayContext>
-          </View>
+      <GameContainer style={styles.content}>
+        <ScoreBar
+          game={game}
+          session={session}
+          phase={phase}
+          onPause={pauseGame}
+        />
+        <View
+          onStartShouldSetResponderCapture={handleTouchStart}
+          style={[styles.playArea, phase === "paused" && styles.hidden]}
+        >
+          <BoardOverlayContext value={boardOverlays[phase] ?? null}>
+            <Playfield
+              options={session.options}
+              savedState={session.savedState}
+              contentCursor={session.contentCursor}
+              isPaused={isPaused}
+              size={{
+                width: screenSize.width - 2 * SCREEN_PADDING,
+                height:
+                  screenSize.height -
+                  SCORE_BAR_HEIGHT -
+                  BAR_GAP -
+                  BOTTOM_MARGIN,
+              }}
+              onScoreChange={session.setScore}
+              onSave={session.saveState}
+              onTimePenalty={session.addTimePenalty}
+              onLevelComplete={session.completeLevel}
+              onCursorChange={session.setContentCursor}
+              onEnd={handleEnd}
+            />
+          </BoardOverlayContext>
         </View>
-      </FontScalingContext>
+      </GameContainer>
       {game.isRealTime && phase === "running" && <KeepAwake />}
     </Screen>
   );
