@@ -16,7 +16,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
-      args: ["--disable-quic"],
+      args: ["--disable-gpu", "--disable-quic"],
     },
   },
   projects: [

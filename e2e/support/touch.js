@@ -1,4 +1,8 @@
+import { setTimeout as waitRealTime } from "node:timers/promises";
+
 const DRAG_STEP_COUNT = 6;
+// Chromium treats a release in motion as a fling, and drops the tap that follows one.
+const RELEASE_DELAY_MS = 100;
 
 /** Sends raw touches, with any number of fingers, through the DevTools `session`. */
 export const createTouch = (session) => {
@@ -35,6 +39,7 @@ export const createTouch = (session) => {
           y: from.y + ((to.y - from.y) * step) / stepCount,
         });
       }
+      await waitRealTime(RELEASE_DELAY_MS);
       await releaseFinger();
     },
   };
