@@ -1,5 +1,5 @@
-export const MIN_NAME_LENGTH = 2;
-export const MAX_NAME_LENGTH = 16;
+const MIN_NAME_LENGTH = 2;
+const MAX_NAME_LENGTH = 16;
 
 // Bounds the work done on pasted or received text before it is normalised.
 const MAX_INPUT_LENGTH = 256;

@@ -4,7 +4,7 @@ import { scoresReset, sessionRecorded } from "./actions";
 
 const INITIAL_BEST_SCORES = [];
 
-export const findBestScore = (bestScores, gameId, level) =>
+const findBestScore = (bestScores, gameId, level) =>
   bestScores.find((best) => best.gameId === gameId && best.level === level);
 
 /** Returns whether `session` replaces `previousBest`, which may be undefined. */

@@ -1,10 +1,16 @@
-import en from "../../src/locales/en";
 import { loadStore } from "../../src/store";
-import { getRecord, listRecordKeys } from "../../src/store/records";
+import {
+  getRecord,
+  isSavedGameKey,
+  listRecordKeys,
+} from "../../src/store/records";
 import fixture from "../fixtures/storage-v1.json";
 import { createMemoryStorage } from "../support/memoryStorage";
 
-const GAME_IDS = Object.keys(en.games);
+// The games that were released with version 1.
+const GAME_IDS = Object.keys(fixture)
+  .filter(isSavedGameKey)
+  .map((key) => key.split(".")[1]);
 const { schemaVersion, ...records } = fixture;
 
 test("the version 1 fixture holds every record, with a save of all 20 games", () => {

@@ -60,7 +60,7 @@ const listOpenValues = (candidates, unit) =>
   listValues(mergeMasks(candidates, unit.cells));
 
 /** A unit has one empty cell. */
-export const findLastCell = ({ units }, candidates) =>
+const findLastCell = ({ units }, candidates) =>
   findFirstResult(units, (unit) => {
     const cells = listCandidateCells(candidates, unit.cells, ALL_VALUES_MASK);
     return (
@@ -74,7 +74,7 @@ export const findLastCell = ({ units }, candidates) =>
   });
 
 /** A value fits one cell of a unit. */
-export const findHiddenSingle = ({ units }, candidates) =>
+const findHiddenSingle = ({ units }, candidates) =>
   findFirstResult(units, (unit) =>
     findFirstResult(listOpenValues(candidates, unit), (value) => {
       const mask = getValueMask(value);
@@ -91,7 +91,7 @@ export const findHiddenSingle = ({ units }, candidates) =>
   );
 
 /** A cell has one candidate. */
-export const findNakedSingle = ({ cellUnits }, candidates) => {
+const findNakedSingle = ({ cellUnits }, candidates) => {
   const cell = candidates.findIndex((mask) => countValues(mask) === 1);
   return cell === -1
     ? null

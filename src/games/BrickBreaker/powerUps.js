@@ -14,7 +14,7 @@ import { COURT } from "./bricks";
 
 export const POWER_UP_RADIUS = 5;
 export const MAX_BALL_COUNT = 5;
-export const MAX_LIFE_COUNT = 5;
+const MAX_LIFE_COUNT = 5;
 export const PADDLE_HALF_WIDTH = 12;
 export const EFFECT_STEPS = {
   wide: convertMsToSteps(14_000),

@@ -7,7 +7,7 @@ import { GRID, LINES } from "./rules";
 // side that started; side 1 is the other.
 
 const { columnCount, rowCount } = GRID;
-export const SLOTS_PER_COLUMN = 8;
+const SLOTS_PER_COLUMN = 8;
 export const HEIGHT_MASK = SLOTS_PER_COLUMN - 1;
 export const SLOT_COUNT = columnCount * SLOTS_PER_COLUMN;
 

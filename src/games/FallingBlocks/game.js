@@ -42,7 +42,7 @@ import {
   translatePiece,
 } from "./well";
 
-export const PREVIEW_COUNT = 3;
+const PREVIEW_COUNT = 3;
 /** A command repeats while the control of the same name is true. */
 export const INITIAL_CONTROLS = { left: false, right: false, down: false };
 

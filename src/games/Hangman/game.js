@@ -4,7 +4,7 @@ import { createWordRun, isLetter, solveWord } from "../../engine/wordRun";
 
 import { WORDS } from "./words";
 
-export const BALLOON_COUNT = 7;
+const BALLOON_COUNT = 7;
 
 const POINTS_PER_BALLOON = 10;
 const LANDING_MS = 600;

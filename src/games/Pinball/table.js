@@ -11,8 +11,8 @@ export const TABLE_HEIGHT = 350;
 export const BALL_RADIUS = 5.5;
 export const RAIL_RADIUS = 1.5;
 export const SLINGSHOT_RADIUS = 2.5;
-export const TARGET_RADIUS = 2.2;
-export const BUMPER_RADIUS = 12;
+const TARGET_RADIUS = 2.2;
+const BUMPER_RADIUS = 12;
 /** The axis of symmetry of the lower table, which excludes the plunger lane. */
 export const CENTER_X = 92;
 export const PLUNGER = { x: 187.5, y: 312, laneLeft: 179.5, travel: 18 };
@@ -106,7 +106,7 @@ const RIGHT_WALL = mirrorPoints(LEFT_WALL);
 const PLUNGER_LANE_TOP = [PLUNGER.laneLeft, 96];
 
 /** The face behind the drop targets, from top to bottom. */
-export const TARGET_BANK = [
+const TARGET_BANK = [
   [150, 122],
   [177, 172],
 ];

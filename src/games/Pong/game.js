@@ -44,7 +44,7 @@ import {
 
 /** The `x` that each finger asks for, or null before its first touch. */
 export const INITIAL_CONTROLS = { bottomTargetX: null, topTargetX: null };
-export const MAX_BALL_SPEED = 230;
+const MAX_BALL_SPEED = 230;
 
 const SERVE_SPEEDS = { easy: 72, medium: 84, hard: 96 };
 const SPEED_GAIN = 1.055;

@@ -13,7 +13,7 @@ import {
 const GRID_WIDTH = 126;
 /** Height divided by width, down to the cuff and down to the end of the sleeve. */
 export const HAND_HEIGHT_RATIO = 150 / GRID_WIDTH;
-export const ARM_HEIGHT_RATIO = 320 / GRID_WIDTH;
+const ARM_HEIGHT_RATIO = 320 / GRID_WIDTH;
 
 const LAYER_PAINTS = {
   glove: { fill: COLORS.white },

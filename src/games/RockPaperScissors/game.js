@@ -6,7 +6,7 @@ import { selectShape } from "./bot";
 import { getWinnerNumber, SHAPES } from "./rules";
 
 export const WINS_PER_MATCH = 3;
-export const BEAT_COUNT = 3;
+const BEAT_COUNT = 3;
 
 const ROUND_POINTS = 10;
 const MATCH_POINTS = 50;

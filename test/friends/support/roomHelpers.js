@@ -3,7 +3,7 @@ import { createGuest } from "../../../src/friends/guest";
 import { createHost } from "../../../src/friends/host";
 
 export const ANA = { playerId: "ana-id", name: "Ana" };
-export const BEN = { playerId: "ben-id", name: "Ben" };
+const BEN = { playerId: "ben-id", name: "Ben" };
 export const CARA = { playerId: "cara-id", name: "Cara" };
 
 export const advanceTime = (durationMs) => jest.advanceTimersByTime(durationMs);

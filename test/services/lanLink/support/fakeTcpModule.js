@@ -1,4 +1,4 @@
-import { defer } from "./virtualNetwork";
+import { deferCallback } from "./virtualNetwork";
 
 // Odd and small, so that chunks end inside multi-byte characters.
 const CHUNK_BYTES = 7;
@@ -17,7 +17,7 @@ export const createFakeTcpModule = ({ phone, network, emit }) => {
   // Android throws on a native thread, which ends the app.
   const reportMissingSocket = (id, methodName) => {
     if (isIos) {
-      defer(() => emit("error", { id, error: "no client found" }));
+      deferCallback(() => emit("error", { id, error: "no client found" }));
     } else {
       phone.crashes.push(`${methodName}: No socket with id ${id}`);
     }
@@ -30,7 +30,7 @@ export const createFakeTcpModule = ({ phone, network, emit }) => {
     if (socket.peer) {
       network.transmit(socket.peer.receiveEnd);
     }
-    defer(() => emit("close", { id }));
+    deferCallback(() => emit("close", { id }));
   };
 
   const addClient = (id) => {
@@ -66,7 +66,7 @@ export const createFakeTcpModule = ({ phone, network, emit }) => {
 
   const nativeModule = {
     listen: (id, { host }) =>
-      defer(() => {
+      deferCallback(() => {
         const server = {
           address: phone.address,
           port: network.allocatePort(),
@@ -109,7 +109,7 @@ export const createFakeTcpModule = ({ phone, network, emit }) => {
         return;
       }
       // The write is queued, and closing the socket first discards it.
-      defer(() => {
+      deferCallback(() => {
         if (sockets.has(id)) {
           const bytes = Buffer.from(data, "base64");
           network.transmit(() => client.peer.receiveData(bytes));
@@ -123,7 +123,7 @@ export const createFakeTcpModule = ({ phone, network, emit }) => {
       }
     },
     // Only iOS waits for queued writes.
-    end: (id) => (isIos ? defer(() => destroy(id)) : destroy(id)),
+    end: (id) => (isIos ? deferCallback(() => destroy(id)) : destroy(id)),
     destroy,
     close: (id) =>
       sockets.has(id) ? closeSocket(id) : reportMissingSocket(id, "close"),

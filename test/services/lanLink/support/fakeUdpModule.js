@@ -1,4 +1,4 @@
-import { defer } from "./virtualNetwork";
+import { deferCallback } from "./virtualNetwork";
 
 /** Reproduces the native half of react-native-udp on `phone.platform`. */
 export const createFakeUdpModule = ({ phone, network, emit }) => {
@@ -10,7 +10,7 @@ export const createFakeUdpModule = ({ phone, network, emit }) => {
     isIos ? message : { key: "error", message };
 
   const withSocket = (id, callback, action) =>
-    defer(() =>
+    deferCallback(() =>
       sockets.has(id)
         ? action(sockets.get(id))
         : callback(createError(`no client found with id ${id}`))

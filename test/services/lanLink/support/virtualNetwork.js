@@ -1,7 +1,7 @@
 const LATENCY_MS = 5;
 
 /** Runs `callback` asynchronously, as the React Native bridge does. */
-export const defer = (callback) => Promise.resolve().then(callback);
+export const deferCallback = (callback) => Promise.resolve().then(callback);
 
 /** An in-memory IP network for the fake native modules. It opens no real socket. */
 export const createVirtualNetwork = () => {
