@@ -13,8 +13,6 @@ export default defineConfig({
     deviceScaleFactor: 1,
     hasTouch: true,
     isMobile: true,
-    // A new context opens a browser window, which costs more than most tests.
-    reuseContext: true,
     viewport: { width: 390, height: 844 },
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
@@ -34,7 +32,6 @@ export default defineConfig({
       name: "bench",
       testDir: "bench/browser",
       timeout: 900_000,
-      use: { reuseContext: false },
     },
   ],
 });

@@ -54,8 +54,6 @@ export const test = baseTest.extend({
     const captureScreen =
       project.name === "screenshots" ? saveScreenshots : async () => {};
     await use(new App({ page, session, baseUrl: previewUrl, captureScreen }));
-    // A reused context would otherwise stay offline for the next test.
-    await page.context().setOffline(false);
   },
 });
 
