@@ -7,17 +7,22 @@ const RELEASE_DELAY_MS = 100;
 /** Sends raw touches, with any number of fingers, through the DevTools `session`. */
 export const createTouch = (session) => {
   const fingers = new Map();
+  let hasJustMoved = false;
   const dispatchTouch = (type, touchPoints) =>
     session.send("Input.dispatchTouchEvent", { type, touchPoints });
 
   const setFinger = (type, { x, y }, id) => {
     fingers.set(id, { x, y, id });
+    hasJustMoved = type === "touchMove";
     return dispatchTouch(type, [...fingers.values()]);
   };
 
   const pressFinger = (point, id = 0) => setFinger("touchStart", point, id);
   const moveFinger = (point, id = 0) => setFinger("touchMove", point, id);
-  const releaseFinger = (id = 0) => {
+  const releaseFinger = async (id = 0) => {
+    if (hasJustMoved) {
+      await waitRealTime(RELEASE_DELAY_MS);
+    }
     const finger = fingers.get(id);
     fingers.delete(id);
     return dispatchTouch("touchEnd", [finger]);
@@ -39,7 +44,6 @@ export const createTouch = (session) => {
           y: from.y + ((to.y - from.y) * step) / stepCount,
         });
       }
-      await waitRealTime(RELEASE_DELAY_MS);
       await releaseFinger();
     },
   };
