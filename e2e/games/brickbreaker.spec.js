@@ -2,6 +2,7 @@ import { createSavedGame } from "../../dev/sampleRecords";
 import { createBall } from "../../src/engine/paddle";
 import * as rules from "../../src/games/BrickBreaker/game";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 import { advanceUntilVisible } from "../support/waiting";
 
 const COUNTDOWN_MS = 2250;
@@ -19,12 +20,7 @@ const continueGame = async (app, fields) => {
     ...fields,
   };
   const savedGame = createSavedGame(state, { score: state.score });
-  await app.open("/game/brickbreaker", {
-    hasFakeClock: true,
-    records: { "savedGame.brickbreaker": savedGame },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  await continueSavedGame(app, "brickbreaker", savedGame);
   await app.advanceTime(COUNTDOWN_MS);
 };
 

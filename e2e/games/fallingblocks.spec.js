@@ -4,6 +4,7 @@ import { createPiece } from "../../src/games/FallingBlocks/well";
 import { createRows } from "../../test/games/FallingBlocks/autopilot";
 import { listCenters } from "../support/centers";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 
 const COUNTDOWN_MS = 2500;
 const FRAME_MS = 50;
@@ -23,17 +24,8 @@ const STACK_ROWS = [
 const continueGame = async (app, fields) => {
   const options = { seed: 1, level: 1 };
   const state = { ...createInitialState(options), ...fields };
-  await app.open("/game/fallingblocks", {
-    hasFakeClock: true,
-    records: {
-      "savedGame.fallingblocks": createSavedGame(state, {
-        options,
-        score: state.score,
-      }),
-    },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  const savedGame = createSavedGame(state, { options, score: state.score });
+  await continueSavedGame(app, "fallingblocks", savedGame);
   await app.advanceTime(COUNTDOWN_MS);
 };
 

@@ -8,7 +8,7 @@ import {
   tapBoardCell,
 } from "../support/boardCells";
 import { expect, test } from "../support/fixtures";
-import { continueLevel } from "../support/savedLevel";
+import { continueLevel } from "../support/savedGames";
 
 const ANIMATION_MS = 1000;
 

@@ -1,8 +1,8 @@
-import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { createGame } from "../../src/games/MemoryMatch/game";
 import { PICTURE_IDS } from "../../src/games/MemoryMatch/pictures";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 
 // Long enough for the flip and the floating label, but not for a mismatch to hide.
 const FLIP_MS = 950;
@@ -63,19 +63,12 @@ test("two players continue the last level and the one with more pairs wins", asy
     pictureId,
     ownerIndex: index % 18 < 2 ? null : index % 2,
   }));
-  await app.open("/game/memorymatch", {
-    hasFakeClock: true,
-    records: {
-      levelProgress: [createLevelProgress("memorymatch", 12)],
-      "savedGame.memorymatch": createTurnBasedSave(
-        createGame(options),
-        { cards, score: 40 },
-        { options }
-      ),
-    },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  const savedGame = createTurnBasedSave(
+    createGame(options),
+    { cards, score: 40 },
+    { options }
+  );
+  await continueSavedGame(app, "memorymatch", savedGame);
   await app.advanceTime(500);
 
   await flipCards(app, [0, 1]);

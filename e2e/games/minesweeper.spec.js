@@ -9,7 +9,7 @@ import {
   readCellLabels,
 } from "../support/boardCells";
 import { expect, test } from "../support/fixtures";
-import { continueLevel } from "../support/savedLevel";
+import { continueLevel } from "../support/savedGames";
 
 const HOLD_DURATION_MS = 500;
 const ANIMATION_MS = 1000;

@@ -1,6 +1,7 @@
 import { createSavedGame } from "../../dev/sampleRecords";
 import { createBall, createInitialState } from "../../src/games/Pinball/game";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 
 const COUNTDOWN_MS = 2200;
 
@@ -15,14 +16,8 @@ const continueGame = async (app, fields) => {
     hasEnteredTable: true,
     ...fields,
   };
-  await app.open("/game/pinball", {
-    hasFakeClock: true,
-    records: {
-      "savedGame.pinball": createSavedGame(state, { score: state.score }),
-    },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  const savedGame = createSavedGame(state, { score: state.score });
+  await continueSavedGame(app, "pinball", savedGame);
   await app.advanceTime(COUNTDOWN_MS);
 };
 

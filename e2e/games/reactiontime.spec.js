@@ -1,6 +1,7 @@
 import { createBest, createSavedGame } from "../../dev/sampleRecords";
 import { createInitialState } from "../../src/games/ReactionTime/game";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 
 const POLL_MS = 200;
 
@@ -41,15 +42,10 @@ test("acceptance check 5: a score of 300 ms leaves the best at 250 ms", async ({
     score: 300,
     rounds: [[231], [369], [300]],
   };
-  await app.open("/game/reactiontime", {
-    hasFakeClock: true,
-    records: {
-      bestScores: [createBest("reactiontime", 250)],
-      "savedGame.reactiontime": createSavedGame(state, { score: 300 }),
-    },
+  const savedGame = createSavedGame(state, { score: 300 });
+  await continueSavedGame(app, "reactiontime", savedGame, {
+    bestScores: [createBest("reactiontime", 250)],
   });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
 
   for (const reactionMs of [287, 313]) {
     await advancePastSignal(app, reactionMs);

@@ -1,6 +1,7 @@
 import { createSavedGame } from "../../dev/sampleRecords";
 import { createInitialState } from "../../src/games/Simon/game";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 import { advanceUntilVisible } from "../support/waiting";
 
 const COUNTDOWN_MS = 2500;
@@ -45,12 +46,7 @@ test("a continued game replays its sequence and accepts overlapping fingers", as
     sequence: [1, 0, 3, 3, 2],
     score: 4,
   };
-  await app.open("/game/simon", {
-    hasFakeClock: true,
-    records: { "savedGame.simon": createSavedGame(state, { score: 4 }) },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  await continueSavedGame(app, "simon", createSavedGame(state, { score: 4 }));
   await app.advanceTime(COUNTDOWN_MS);
   const light = app.page.getByTestId("light-heart");
   while ((await light.evaluate((element) => element.style.opacity)) !== "1") {

@@ -2,6 +2,7 @@ import { createSavedGame } from "../../dev/sampleRecords";
 import { advanceState, createInitialState } from "../../src/games/Snake/game";
 import { selectDirection } from "../../test/games/Snake/autopilot";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 
 test("acceptance check 1: Snake runs offline on a fresh install and saves its score", async ({
   app,
@@ -30,16 +31,11 @@ test("a continued game keeps its apples and ends at the wall", async ({
   while (state.fruitCount < 15) {
     advanceState(state, { commands: [selectDirection(state)] });
   }
-  await app.open("/game/snake", {
-    hasFakeClock: true,
-    records: {
-      "savedGame.snake": createSavedGame(
-        { ...state, events: [] },
-        { score: state.score }
-      ),
-    },
-  });
-  await app.tapButton("Continue");
+  const savedGame = createSavedGame(
+    { ...state, events: [] },
+    { score: state.score }
+  );
+  await continueSavedGame(app, "snake", savedGame);
   await expect(app.page.getByLabel("15 apples")).toBeVisible();
   const countdown = app.page.getByTestId("countdown");
   while (await countdown.isVisible()) {

@@ -1,27 +1,17 @@
-import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { createGame } from "../../src/games/Trivia/game";
 import { QUESTIONS } from "../../src/games/Trivia/questionPools";
 import { listCenters } from "../support/centers";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 
 const CURSOR = { seed: 1, index: 0 };
 
 const continueGame = async (app, level, fields) => {
   const options = { level, seed: 1 };
-  await app.open("/game/trivia", {
-    hasFakeClock: true,
-    records: {
-      levelProgress: [createLevelProgress("trivia", level)],
-      "savedGame.trivia": createTurnBasedSave(
-        createGame(options, CURSOR),
-        fields,
-        { options }
-      ),
-    },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  const game = createGame(options, CURSOR);
+  const savedGame = createTurnBasedSave(game, fields, { options });
+  await continueSavedGame(app, "trivia", savedGame);
 };
 
 const findShownQuestion = async (app) => {

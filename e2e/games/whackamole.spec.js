@@ -2,6 +2,7 @@ import { createSavedGame } from "../../dev/sampleRecords";
 import * as rules from "../../src/games/WhackAMole/game";
 import { listHolePoints } from "../moves/whackamole";
 import { expect, test } from "../support/fixtures";
+import { continueSavedGame } from "../support/savedGames";
 
 const COUNTDOWN_MS = 2500;
 const OCCUPANT_KINDS = {
@@ -56,12 +57,7 @@ test("Whack-a-Mole starts on the first mole and continues after a relaunch", asy
 test("Whack-a-Mole takes two fingers at once and plays to Result", async ({
   app,
 }) => {
-  await app.open("/game/whackamole", {
-    hasFakeClock: true,
-    records: { "savedGame.whackamole": createLateSave() },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  await continueSavedGame(app, "whackamole", createLateSave());
   await app.advanceTime(COUNTDOWN_MS);
   await app.captureScreen("whackamole-play");
   const [firstPoint, secondPoint, thirdPoint] = await listHolePoints(

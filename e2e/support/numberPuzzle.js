@@ -1,10 +1,10 @@
 // Drives Cat Numbers and Sudoku through the labels of their cells and keys.
-import { createLevelProgress } from "../../dev/sampleRecords";
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { getColumn, getRow } from "../../src/engine/grid";
 import { createPuzzleGame } from "../../src/engine/numberPuzzle/game";
 
 import { expect } from "./fixtures";
+import { continueSavedGame } from "./savedGames";
 
 export const getCell = (app, { grid }, cell) =>
   app.playfield.getByLabel(
@@ -65,15 +65,8 @@ export const readCellLabels = (app) =>
 /** Taps Continue on a save of `puzzle`, the one of `options`, with `fields` replaced in G. */
 export const continuePuzzle = async (app, gameId, puzzle, options, fields) => {
   const game = createPuzzleGame(puzzle);
-  await app.open(`/game/${gameId}`, {
-    hasFakeClock: true,
-    records: {
-      levelProgress: [createLevelProgress(gameId, options.level)],
-      [`savedGame.${gameId}`]: createTurnBasedSave(game, fields, { options }),
-    },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  const savedGame = createTurnBasedSave(game, fields, { options });
+  await continueSavedGame(app, gameId, savedGame);
   await app.waitForRender();
 };
 

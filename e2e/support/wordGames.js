@@ -1,14 +1,11 @@
 import { createTurnBasedSave } from "../../dev/sampleSaves";
 
+import { continueSavedGame } from "./savedGames";
+
 /** Continues a saved run with `fields` replaced in its G, on the fake clock. */
 export const continueWordRun = async (app, gameId, createGame, fields) => {
   const game = createGame({}, { seed: 1, index: 0 });
-  await app.open(`/game/${gameId}`, {
-    hasFakeClock: true,
-    records: { [`savedGame.${gameId}`]: createTurnBasedSave(game, fields) },
-  });
-  await app.tapButton("Continue");
-  await app.playfield.waitFor();
+  await continueSavedGame(app, gameId, createTurnBasedSave(game, fields));
   await app.advanceTime(500);
 };
 
