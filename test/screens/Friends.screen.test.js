@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createFakeLan } from "../../dev/fakeLanLink";
 import { createPreferences } from "../../dev/sampleRecords";
 import { createGuest } from "../../src/friends/guest";
 import { createHost } from "../../src/friends/host";
 import {
+  activateControl,
   advanceTime,
   pressControl,
   renderApp,
@@ -78,11 +79,7 @@ const startAsGuest = async () => {
 };
 
 const dropDisc = async (columnNumber) => {
-  fireEvent(
-    screen.getByLabelText(new RegExp(`^Column ${columnNumber},`)),
-    "accessibilityAction",
-    { nativeEvent: { actionName: "activate" } }
-  );
+  await activateControl(new RegExp(`^Column ${columnNumber},`));
   await advanceTime(DELIVERY_MS);
 };
 

@@ -35,6 +35,14 @@ export const pressControl = async (label) => {
   await advanceTime(1);
 };
 
+/** Performs an accessibility action, as a screen reader does in place of a touch. */
+export const activateControl = async (label, actionName = "activate") => {
+  fireEvent(screen.getByLabelText(label), "accessibilityAction", {
+    nativeEvent: { actionName },
+  });
+  await advanceTime(1);
+};
+
 const appStateListeners = new Set();
 
 export const setAppState = (appState) =>
