@@ -1,28 +1,14 @@
-import { setTimeout as waitRealTime } from "node:timers/promises";
+import { advanceUntilVisible } from "./waiting";
 
-import { expect } from "./fixtures";
-
-const POLL_INTERVAL_MS = 250;
-const MAX_POLL_COUNT = 200;
-const REAL_POLL_INTERVAL_MS = 20;
-
-/** Advances the fake clock until `locator` shows; real time passes too, for on-demand modules. */
-export const advanceUntilVisible = async (app, locator) => {
-  for (let count = 0; count < MAX_POLL_COUNT; count += 1) {
-    if (await locator.isVisible()) {
-      return;
-    }
-    await app.advanceTime(POLL_INTERVAL_MS);
-    await waitRealTime(REAL_POLL_INTERVAL_MS);
-  }
-  await expect(locator).toBeVisible();
-};
+const MOVE_DELIVERY_MS = 250;
+// The room screens and the simulated friend load on demand, in real time.
+const WAIT_OPTIONS = { realDelayMs: 20 };
 
 export const waitForText = (app, text) =>
-  advanceUntilVisible(app, app.getText(text));
+  advanceUntilVisible(app, app.getText(text), WAIT_OPTIONS);
 
 export const tapWhenVisible = async (app, name) => {
-  await advanceUntilVisible(app, app.getButton(name));
+  await advanceUntilVisible(app, app.getButton(name), WAIT_OPTIONS);
   await app.tapButton(name);
 };
 
@@ -55,6 +41,6 @@ export const playTurns = async (app, targets) => {
   for (const target of targets) {
     await waitForText(app, "Your turn");
     await target.tap();
-    await app.advanceTime(POLL_INTERVAL_MS);
+    await app.advanceTime(MOVE_DELIVERY_MS);
   }
 };
