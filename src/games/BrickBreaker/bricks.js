@@ -13,7 +13,7 @@ export const BRICK_WIDTH = 9;
 export const BRICK_HEIGHT = 7.6;
 export const UNBREAKABLE = -1;
 
-export const BRICK_COLORS = {
+const BRICK_COLORS = {
   r: COLORS.coral,
   o: COLORS.orange,
   y: COLORS.yellow,

@@ -4,7 +4,7 @@ import { WORD_LENGTH } from "./dictionary";
 import { MAX_GUESS_COUNT } from "./game";
 
 // Lengths in units of one cell.
-export const CELL_GAP = 0.12;
+const CELL_GAP = 0.12;
 const PADDING = 0.2;
 
 /** Returns the distance from the inner edge of the board to row or column `index`. */

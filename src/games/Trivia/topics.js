@@ -1,3 +1,4 @@
+import { formatEllipse } from "../../components/Drawing/layers";
 import { COLORS } from "../../constants/colors";
 
 const {
@@ -17,9 +18,6 @@ const {
   yellow,
 } = COLORS;
 
-const formatCircle = (x, y, radius) =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0z`;
-
 // An emblem is a list of [path, fill] layers on a 48 × 48 grid, from back to front.
 export const TOPICS = {
   animals: {
@@ -27,10 +25,10 @@ export const TOPICS = {
     emblem: [
       ["M24 23c6 0 8 5 11 9s1 10-5 9q-6-2-12 0c-6 1-8-5-5-9s5-9 11-9z", brown],
       [
-        formatCircle(8.5, 22, 4.5) +
-          formatCircle(17.5, 12, 5) +
-          formatCircle(30.5, 12, 5) +
-          formatCircle(39.5, 22, 4.5),
+        formatEllipse(8.5, 22, 4.5) +
+          formatEllipse(17.5, 12, 5) +
+          formatEllipse(30.5, 12, 5) +
+          formatEllipse(39.5, 22, 4.5),
         orange,
       ],
     ],
@@ -42,10 +40,10 @@ export const TOPICS = {
         "M24 5C12 5 4 14 4 25s9 18 18 18c5 0 5-4 4-7s2-5 6-4c7 1 12-2 12-9C44 12 35 5 24 5z",
         white,
       ],
-      [formatCircle(14, 30, 4), coral],
-      [formatCircle(14, 18.5, 4), yellow],
-      [formatCircle(25, 13.5, 4), green],
-      [formatCircle(35, 21, 4), cobalt],
+      [formatEllipse(14, 30, 4), coral],
+      [formatEllipse(14, 18.5, 4), yellow],
+      [formatEllipse(25, 13.5, 4), green],
+      [formatEllipse(35, 21, 4), cobalt],
     ],
   },
   body: {
@@ -64,9 +62,9 @@ export const TOPICS = {
       ["M24 45L7 13q17-9 34 0z", yellow],
       ["M6 8q18-8 36 0c3 2 1 8-3 7q-15-7-30 0c-4 1-6-5-3-7z", orange],
       [
-        formatCircle(19, 20, 3) +
-          formatCircle(29, 21, 2.5) +
-          formatCircle(24, 31, 3),
+        formatEllipse(19, 20, 3) +
+          formatEllipse(29, 21, 2.5) +
+          formatEllipse(24, 31, 3),
         coral,
       ],
     ],
@@ -74,7 +72,7 @@ export const TOPICS = {
   geography: {
     color: blue,
     emblem: [
-      [formatCircle(24, 24, 20), blue],
+      [formatEllipse(24, 24, 20), blue],
       [
         "M10 10q7-6 13-6q4 6-2 9t-3 7q8 1 7 8t-6 11q-4-4-4-10t-10-9q1-6 5-10zM38 10q-8 4-6 9t4 6t2 13a20 20 0 0 0 0-28z",
         green,
@@ -95,9 +93,9 @@ export const TOPICS = {
       ["M20 44l1-16h6l1 16z", brown],
       ["M13 32a9 9 0 0 1-2-17a13.3 13.3 0 0 1 26 0a9 9 0 0 1-2 17z", emerald],
       [
-        formatCircle(16, 23, 2.8) +
-          formatCircle(25, 13, 2.8) +
-          formatCircle(32, 23, 2.8),
+        formatEllipse(16, 23, 2.8) +
+          formatEllipse(25, 13, 2.8) +
+          formatEllipse(32, 23, 2.8),
         coral,
       ],
       ["M13 44h22", "none"],
@@ -109,8 +107,8 @@ export const TOPICS = {
       ["M32 26l12-9q-3 9 0 18zM16 16q6-9 13-4l-1 7z", coral],
       ["M3 26c7-15 26-15 32 0c-6 15-25 15-32 0z", orange],
       ["M19 16q6 10 0 20l7-1q5-9 0-18z", white],
-      [formatCircle(12, 24, 1), outline],
-      [formatCircle(7, 9, 3), blue],
+      [formatEllipse(12, 24, 1), outline],
+      [formatEllipse(7, 9, 3), blue],
     ],
   },
   science: {
@@ -127,13 +125,13 @@ export const TOPICS = {
       ["M17 34q-2 9-10 7q-2-8 7-10z", yellow],
       ["M20 16Q9 15 5 25l9 2zM32 28q1 11-9 15l-2-9z", coral],
       ["M43 5Q22 4 12 28l8 8Q44 26 43 5z", white],
-      [formatCircle(30, 18, 4.5), blue],
+      [formatEllipse(30, 18, 4.5), blue],
     ],
   },
   sports: {
     color: green,
     emblem: [
-      [formatCircle(24, 24, 20), orange],
+      [formatEllipse(24, 24, 20), orange],
       ["M24 4v40M4 24h40M10 10q13 14 0 28M38 10q-13 14 0 28", "none"],
     ],
   },
