@@ -53,10 +53,10 @@ export const createSimulatedFriend = ({
     }
   };
 
-  /** Runs `machine`, reacting `delayMs` after each change; `act` handles the states before a match. */
-  const addRole = (link, machine, act) => {
+  /** Runs `machine`, reacting `delayMs` after each change; `handlePreMatchState` gets the states before a match. */
+  const addRole = (link, machine, handlePreMatchState) => {
     let timer = null;
-    const react = () => {
+    const handleState = () => {
       timer = null;
       const state = machine.getState();
       if (state.status === "playing") {
@@ -66,11 +66,11 @@ export const createSimulatedFriend = ({
         link.faults.restore();
         machine.start();
       } else {
-        act(state);
+        handlePreMatchState(state);
       }
     };
     const unsubscribe = machine.subscribe(() => {
-      timer ??= setTimeout(react, delayMs);
+      timer ??= setTimeout(handleState, delayMs);
     });
     const stop = () => {
       unsubscribe();
