@@ -30,7 +30,8 @@ const config = getDefaultConfig(__dirname);
 // Every other module is evaluated at its first use, which shortens the launch.
 config.transformer.getTransformOptions = async () => ({
   transform: {
-    experimentalImportSupport: true,
+    // Expo's import transform adds a getter for each export: 0.2 MB of bytecode.
+    experimentalImportSupport: false,
     inlineRequires: {
       blockList: Object.fromEntries(eagerFiles.map((file) => [file, true])),
     },
