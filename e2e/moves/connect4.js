@@ -1,4 +1,4 @@
-import { tapEnabledButton } from "../support/lineGames";
+import { tapEnabledButton } from "../support/centers";
 
 export const playMove = (app, moveIndex) =>
   tapEnabledButton(app, /^Column \d, (empty|from)/, moveIndex);

@@ -1,4 +1,4 @@
-import { listCenters } from "../support/centers";
+import { tapMatch } from "../support/centers";
 
 const KEY_CYCLE = [
   "Left",
@@ -11,10 +11,5 @@ const KEY_CYCLE = [
   "Left",
 ];
 
-export const playMove = async (app, moveIndex) => {
-  const key = app.getButton(KEY_CYCLE[moveIndex % KEY_CYCLE.length]);
-  const [point] = await listCenters(key);
-  if (point) {
-    await app.touch.tapPoint(point);
-  }
-};
+export const playMove = (app, moveIndex) =>
+  tapMatch(app, app.getButton(KEY_CYCLE[moveIndex % KEY_CYCLE.length]));

@@ -1,4 +1,5 @@
-import { getLetterKey, tapIfVisible } from "../support/wordGames";
+import { tapMatch } from "../support/centers";
+import { getLetterKey } from "../support/wordGames";
 
 // Guessing only letters of the saved answer keeps the run going.
 const selectLetter = async (app) => {
@@ -12,7 +13,8 @@ const selectLetter = async (app) => {
 
 export const playMove = async (app) => {
   const letter = await selectLetter(app);
-  await tapIfVisible(
+  await tapMatch(
+    app,
     letter ? getLetterKey(app, letter) : app.getButton("Next word")
   );
 };

@@ -1,10 +1,4 @@
-import { listCenters } from "../support/centers";
+import { tapEnabledButton } from "../support/centers";
 
-export const playMove = async (app, moveIndex) => {
-  const points = await listCenters(
-    app.playfield.getByRole("button", { name: /face down$/ })
-  );
-  if (points.length > 0) {
-    await app.touch.tapPoint(points[(moveIndex * 7) % points.length]);
-  }
-};
+export const playMove = (app, moveIndex) =>
+  tapEnabledButton(app, /face down$/, moveIndex * 7);

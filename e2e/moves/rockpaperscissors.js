@@ -1,12 +1,4 @@
-const SHAPE_NAMES = ["Rock", "Paper", "Scissors"];
+import { tapEnabledButton } from "../support/centers";
 
-export const playMove = async (app, moveIndex) => {
-  const button = app.page.getByRole("button", {
-    name: SHAPE_NAMES[moveIndex % SHAPE_NAMES.length],
-    exact: true,
-    disabled: false,
-  });
-  if (await button.isVisible()) {
-    await button.tap();
-  }
-};
+export const playMove = (app, moveIndex) =>
+  tapEnabledButton(app, /^(Rock|Paper|Scissors)$/, moveIndex);

@@ -1,4 +1,4 @@
-import { tapEnabledButton } from "../support/lineGames";
+import { tapEnabledButton } from "../support/centers";
 
 export const playMove = (app, moveIndex) =>
   tapEnabledButton(app, /, empty$|^Next round$/, moveIndex);

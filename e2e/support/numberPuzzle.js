@@ -3,6 +3,7 @@ import { createTurnBasedSave } from "../../dev/sampleSaves";
 import { getColumn, getRow } from "../../src/engine/grid";
 import { createPuzzleGame } from "../../src/engine/numberPuzzle/game";
 
+import { tapMatch } from "./centers";
 import { expect } from "./fixtures";
 import { continueSavedGame } from "./savedGames";
 
@@ -71,16 +72,11 @@ export const continuePuzzle = async (app, gameId, puzzle, options, fields) => {
 };
 
 /** Selects an empty cell, enters a 1 there, and erases it, over three moves. */
-export const playMove = async (app, moveIndex) => {
-  const emptyCells = app.playfield.getByLabel(/^Row \d, column \d, empty/);
-  const emptyCount = await emptyCells.count();
-  if (emptyCount === 0) {
-    return;
-  }
+export const playMove = (app, moveIndex) => {
   const targets = [
-    emptyCells.nth(moveIndex % emptyCount),
+    app.playfield.getByLabel(/^Row \d, column \d, empty/),
     getKey(app, 1),
     app.getButton("Erase"),
   ];
-  await targets[moveIndex % targets.length].tap();
+  return tapMatch(app, targets[moveIndex % targets.length], moveIndex);
 };

@@ -9,6 +9,8 @@ import { listViolations, scaleFonts } from "./accessibility";
 import { DEVICES } from "./devices";
 
 const OUTPUT_DIRECTORY = "screenshots";
+// The fake clock does not hold CSS animations, so each is taken to its end.
+const SCREENSHOT_OPTIONS = { animations: "disabled" };
 const SHEET_GAP = 10;
 const SHEET_ROW_HEIGHT = 640;
 
@@ -43,7 +45,7 @@ const saveImage = async (fileName, image) => {
 
 const captureLargeText = async (app) => {
   await scaleFonts(app, MAX_FONT_SCALE);
-  const image = await app.page.screenshot();
+  const image = await app.page.screenshot(SCREENSHOT_OPTIONS);
   await scaleFonts(app, 1 / MAX_FONT_SCALE);
   return image;
 };
@@ -61,7 +63,7 @@ export const saveScreenshots = async (app, name) => {
     for (const colorScheme of Object.keys(rows)) {
       await app.page.emulateMedia({ colorScheme });
       await app.waitForRender();
-      const image = await app.page.screenshot();
+      const image = await app.page.screenshot(SCREENSHOT_OPTIONS);
       rows[colorScheme].push(
         await saveImage(`${name}-${deviceName}-${colorScheme}`, image)
       );

@@ -4,8 +4,11 @@ const DRAG_STEP_COUNT = 6;
 // Chromium treats a release in motion as a fling, and drops the tap that follows one.
 const RELEASE_DELAY_MS = 100;
 
-/** Sends raw touches, with any number of fingers, through the DevTools `session`. */
-export const createTouch = (session) => {
+/**
+ * Sends raw touches, with any number of fingers, through the DevTools `session`.
+ * A tap keeps its finger down for `tapDurationMs`.
+ */
+export const createTouch = (session, tapDurationMs = 0) => {
   const fingers = new Map();
   let hasJustMoved = false;
   const dispatchTouch = (type, touchPoints) =>
@@ -34,6 +37,7 @@ export const createTouch = (session) => {
     releaseFinger,
     tapPoint: async (point) => {
       await pressFinger(point);
+      await waitRealTime(tapDurationMs);
       await releaseFinger();
     },
     dragFinger: async (from, to, stepCount = DRAG_STEP_COUNT) => {

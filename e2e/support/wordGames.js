@@ -18,9 +18,3 @@ export const typeLetters = async (app, letters) => {
     await getLetterKey(app, letter).tap();
   }
 };
-
-export const tapIfVisible = async (locator) => {
-  if (await locator.isVisible()) {
-    await locator.tap();
-  }
-};
