@@ -1,28 +1,6 @@
-import { useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createContext, useContext } from "react";
 
-const MIN_TABLET_SIDE = 600;
-const MAX_COMPACT_HEIGHT = 660;
-// Keeps content off the edge of a screen that has no status bar or home bar.
-const MIN_VERTICAL_INSET = 12;
+export const ScreenSizeContext = createContext(null);
 
-/** Returns the size of the safe area, its insets, and its size class. */
-export const useScreenSize = () => {
-  const windowSize = useWindowDimensions();
-  const safeAreaInsets = useSafeAreaInsets();
-  const insets = {
-    ...safeAreaInsets,
-    top: Math.max(safeAreaInsets.top + 4, MIN_VERTICAL_INSET),
-    bottom: Math.max(safeAreaInsets.bottom, MIN_VERTICAL_INSET),
-  };
-  const width = windowSize.width - insets.left - insets.right;
-  const height = windowSize.height - insets.top - insets.bottom;
-  return {
-    width,
-    height,
-    insets,
-    isTablet: Math.min(width, height) >= MIN_TABLET_SIDE,
-    isLandscape: width > height,
-    isCompact: height < MAX_COMPACT_HEIGHT,
-  };
-};
+/** Returns the safe area's `width`, `height` and `insets`, and `isTablet`, `isLandscape` and `isCompact`. */
+export const useScreenSize = () => useContext(ScreenSizeContext);

@@ -6,8 +6,17 @@ import { useEffect } from "react";
 import Toast from "../../components/Toast";
 import { useTheme } from "../../hooks/useTheme";
 
+import FocusedStoreProvider from "./FocusedStoreProvider";
+import ScreenSizeProvider from "./ScreenSizeProvider";
+
 // A deep link opens with Home beneath it, so Back always has a destination.
 export const unstable_settings = { anchor: "index" };
+
+const renderScreenLayout = ({ navigation, children }) => (
+  <FocusedStoreProvider navigation={navigation}>
+    {children}
+  </FocusedStoreProvider>
+);
 
 const RootLayout = () => {
   const theme = useTheme();
@@ -15,9 +24,10 @@ const RootLayout = () => {
     hideAsync();
   }, []);
   return (
-    <>
+    <ScreenSizeProvider>
       <StatusBar style="auto" />
       <Stack
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           contentStyle: { backgroundColor: theme.surface },
@@ -31,7 +41,7 @@ const RootLayout = () => {
         <Stack.Screen name="result" options={{ animation: "fade" }} />
       </Stack>
       <Toast />
-    </>
+    </ScreenSizeProvider>
   );
 };
 
