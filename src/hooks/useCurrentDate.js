@@ -5,18 +5,17 @@ import { formatLocalDate } from "../store/dates";
 
 import { useAppStateChange } from "./useAppStateChange";
 
-const getCurrentDate = () => formatLocalDate(Date.now());
-
 /** Returns the local yyyy-MM-dd date, updated at midnight and on foreground. */
 export const useCurrentDate = () => {
-  const [currentDate, setCurrentDate] = useState(getCurrentDate);
-  useAppStateChange(() => setCurrentDate(getCurrentDate()));
+  const [readingTime, setReadingTime] = useState(Date.now);
+  useAppStateChange(() => setReadingTime(Date.now()));
+  // Each reading sets the next timer, so one that fires early is repeated.
   useEffect(() => {
     const timeoutId = setTimeout(
-      () => setCurrentDate(getCurrentDate()),
+      () => setReadingTime(Date.now()),
       startOfTomorrow() - Date.now()
     );
     return () => clearTimeout(timeoutId);
-  }, [currentDate]);
-  return currentDate;
+  }, [readingTime]);
+  return formatLocalDate(readingTime);
 };
