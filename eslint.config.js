@@ -112,6 +112,23 @@ module.exports = defineConfig([
           message: "This style exists only in the browser.",
         },
         {
+          selector:
+            "JSXOpeningElement[name.name=/^(Animated)?Pressable$/]:not(:has(JSXAttribute[name.name='android_disableSound']))",
+          message:
+            "Set android_disableSound: Android's own click ignores the Sound setting.",
+        },
+        {
+          selector:
+            "JSXOpeningElement:has(> JSXAttribute[name.name='onStartShouldSetResponder']) > JSXAttribute[name.name='aria-disabled']",
+          message:
+            "Android drops touches on a disabled view, and a render can lag the game; disable a child.",
+        },
+        {
+          selector:
+            ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=' ']",
+          message: "A phone throws on a string outside a Text.",
+        },
+        {
           selector: "JSXOpeningElement > JSXIdentifier[name='Modal']",
           message:
             "Gestures do not reach a native modal on Android; pass a Dialog to Screen.",

@@ -11,6 +11,10 @@ const i18n = new I18n(
 /** Returns the string at `key` with its `%{name}` placeholders filled from `values`. */
 export const formatMessage = (key, values) => i18n.t(key, values);
 
+/** Returns a `formatMessage` for the keys under `scope`. */
+export const createScopedFormatter = (scope) => (key, values) =>
+  formatMessage(`${scope}.${key}`, values);
+
 export const formatInteger = (value) =>
   String(value).replace(
     /\B(?=(\d{3})+$)/g,

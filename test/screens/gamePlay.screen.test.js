@@ -6,6 +6,7 @@ import { createBest, createPreferences } from "../../dev/sampleRecords";
 import { GAMES } from "../../src/games/catalog";
 import * as snakeRules from "../../src/games/Snake/game";
 import {
+  activateControl,
   advanceTime,
   pressControl,
   relaunchApp,
@@ -200,13 +201,13 @@ test.each([
     const services = await render2048({
       preferences: createPreferences({ [name]: false }),
     });
-    await pressControl("Right");
+    await activateControl("Right");
     expect(services[serviceName][method]).not.toHaveBeenCalled();
   }
 );
 
 test("a move plays its sound", async () => {
   const { audio } = await render2048();
-  await pressControl("Right");
+  await activateControl("Right");
   expect(audio.playSound).toHaveBeenCalledWith("slide");
 });

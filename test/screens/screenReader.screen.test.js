@@ -76,7 +76,7 @@ test.each([
   const { storage } = await continueGame(gameId, game, { values }, OPTIONS);
   for (const cell of emptyCells) {
     await activateCell(puzzle.grid, cell);
-    await pressControl(new RegExp(`^(Cat|Number) ${puzzle.solution[cell]}`));
+    await activateControl(new RegExp(`^(Cat|Number) ${puzzle.solution[cell]}`));
   }
   expect(readSession(storage)).toMatchObject({ result: "win" });
 });

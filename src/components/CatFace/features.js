@@ -1,19 +1,12 @@
 import { Ellipse, G, Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
-
-const formatEllipse = (x, y, radiusX, radiusY) => {
-  const arc = `a${radiusX} ${radiusY} 0 1 0`;
-  return `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0`;
-};
+import { formatEllipsePair } from "../Drawing/layers";
 
 // One path draws both eyes, because a board can hold dozens of faces.
 const renderEyePair = (x, y, radiusX, radiusY, fill) => (
   <Path
-    d={
-      formatEllipse(x - 12, y, radiusX, radiusY) +
-      formatEllipse(x + 12, y, radiusX, radiusY)
-    }
+    d={formatEllipsePair(x, y, 12, radiusX, radiusY)}
     fill={fill}
     stroke="none"
   />
@@ -46,7 +39,6 @@ const TEAR = (
 
 export const EXPRESSIONS = {
   happy: { eyes: renderOpenEyes(), mouth: SMILE },
-  blinking: { eyes: renderLine("M-17 1h10M7 1h10"), mouth: SMILE },
   cheering: {
     eyes: renderLine("M-18 2q6-9 12 0M6 2q6-9 12 0"),
     mouth: OPEN_SMILE,

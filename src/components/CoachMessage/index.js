@@ -1,14 +1,13 @@
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { usePulse } from "../../hooks/usePulse";
 import { useSizeClass } from "../../hooks/useSizeClass";
 import { useTheme } from "../../hooks/useTheme";
 import CatFace, { CAT_FACE_VIEW_BOX } from "../CatFace";
+import PopOnChange from "../PopOnChange";
 import Text from "../Text";
 
 const BORDER_WIDTH = 2.5;
@@ -53,15 +52,16 @@ const Speech = memo(function Speech({ message, expression, isHighlighted }) {
   const theme = useTheme();
   const { height, faceSize, fontSize, lineHeight } = useCoachSize();
   // A routine message, such as a count, changes without drawing attention.
-  const pulseStyle = usePulse(
-    isHighlighted ? message : expression,
-    PULSE_SCALE
-  );
+  const pulseTrigger = isHighlighted ? message : expression;
   const color = isHighlighted ? theme.getTint(COLORS.yellow) : theme.card;
   return (
     <View testID="coach-message" style={styles.row}>
       <Face expression={expression} size={faceSize} />
-      <Animated.View style={[styles.bubble, pulseStyle]}>
+      <PopOnChange
+        value={pulseTrigger}
+        fromScale={PULSE_SCALE}
+        style={styles.bubble}
+      >
         <View
           style={[styles.card, { backgroundColor: color, minHeight: height }]}
         >
@@ -70,7 +70,7 @@ const Speech = memo(function Speech({ message, expression, isHighlighted }) {
           </Text>
         </View>
         <Tail color={color} />
-      </Animated.View>
+      </PopOnChange>
     </View>
   );
 });
@@ -78,12 +78,11 @@ const Speech = memo(function Speech({ message, expression, isHighlighted }) {
 /**
  * The mascot says `message`, one sentence, and each change is announced. Without
  * a message it draws nothing. `isHighlighted` tints the card, for a hint.
- * A change is deferred, so that it never delays the move that caused it.
+ * `announcement` replaces the message for the screen reader.
  */
-const CoachMessage = (props) => {
-  const deferredProps = useDeferredValue(props);
-  useAnnouncement(deferredProps.message);
-  return deferredProps.message ? <Speech {...deferredProps} /> : null;
+const CoachMessage = ({ message, announcement = message, ...speechProps }) => {
+  useAnnouncement(announcement);
+  return message ? <Speech message={message} {...speechProps} /> : null;
 };
 
 const styles = StyleSheet.create({

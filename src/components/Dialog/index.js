@@ -5,10 +5,9 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useScreenSize } from "../../hooks/useScreenSize";
 import EmblemCard from "../EmblemCard";
-import Text from "../Text";
 
 /** Pass it to Screen as `overlay`. Android's Back button calls `onDismiss`. */
-const Dialog = ({ title, message, onDismiss, children, ...cardProps }) => {
+const Dialog = ({ title, onDismiss, children, ...cardProps }) => {
   const { insets } = useScreenSize();
   useBackButton(onDismiss);
   useAnnouncement(title);
@@ -25,11 +24,6 @@ const Dialog = ({ title, message, onDismiss, children, ...cardProps }) => {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <EmblemCard title={title} {...cardProps}>
-          {message && (
-            <Text size={17} isSecondary isCentered>
-              {message}
-            </Text>
-          )}
           {children}
         </EmblemCard>
       </KeyboardAvoidingView>

@@ -2,9 +2,8 @@ import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
-import { useTouchDownProps } from "../../hooks/useTouchDownProps";
 import { formatMessage } from "../../i18n";
-import Key from "../Key";
+import TouchDownKey from "../TouchDownKey";
 
 const ARROW_PATHS = {
   up: "M0-10L10 1H4.5V9h-9V1H-10z",
@@ -15,9 +14,9 @@ const ARROW_PATHS = {
 
 /** An arrow key that calls `onSelect(direction)` on touch-down, or when a screen reader activates it. */
 const DirectionKey = ({ direction, onSelect, iconSize = 30, style }) => (
-  <Key
+  <TouchDownKey
     label={formatMessage(`directions.${direction}`)}
-    {...useTouchDownProps(() => onSelect(direction))}
+    onActivate={() => onSelect(direction)}
     color={COLORS.blue}
     style={style}
   >
@@ -30,7 +29,7 @@ const DirectionKey = ({ direction, onSelect, iconSize = 30, style }) => (
         strokeLinejoin="round"
       />
     </Svg>
-  </Key>
+  </TouchDownKey>
 );
 
 export default memo(DirectionKey);

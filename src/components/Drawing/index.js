@@ -1,6 +1,7 @@
-import { G, Path } from "react-native-svg";
+import { G } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
+import MemoPath from "../MemoPath";
 
 /** An SVG group of outlined `layers` (see layers.js), listed from back to front. */
 const Drawing = ({ layers, strokeWidth = 3 }) => (
@@ -11,7 +12,7 @@ const Drawing = ({ layers, strokeWidth = 3 }) => (
     strokeLinejoin="round"
   >
     {layers.map((layer, index) => (
-      <Path key={index} {...layer} />
+      <MemoPath key={index} {...layer} />
     ))}
   </G>
 );

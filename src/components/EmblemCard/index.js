@@ -13,6 +13,7 @@ import Text from "../Text";
 /** A centred card with the mascot overhanging its top edge; it scrolls when too tall. */
 const EmblemCard = ({
   title,
+  message,
   expression,
   hasCrown,
   emblemColor = COLORS.teal,
@@ -50,6 +51,11 @@ const EmblemCard = ({
           >
             {title}
           </Text>
+          {message && (
+            <Text size={17} isSecondary isCentered>
+              {message}
+            </Text>
+          )}
           {children}
         </Panel>
         <View

@@ -1,41 +1,40 @@
-import { memo, useEffect, useImperativeHandle, useState } from "react";
+import { memo, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
 
 import { COLORS } from "../../constants/colors";
 import { useScreenSize } from "../../hooks/useScreenSize";
+import MotionView from "../MotionView";
+import { createReplayableKeyframes } from "../MotionView/replay";
 import Text from "../Text";
 
 const MAX_LABEL_COUNT = 5;
 const LABEL_WIDTH = 200;
 const RISE_DISTANCE = 44;
-const DURATION_MS = 900;
 
-const FloatingLabel = memo(function FloatingLabel({ x, y, text, color }) {
+const createRiseFrame = (progress, scale) => ({
+  transform: [{ translateY: -RISE_DISTANCE * progress }, { scale }],
+});
+
+const getRiseKeyframes = createReplayableKeyframes({
+  from: createRiseFrame(0, 0.6),
+  "20%": createRiseFrame(0.15, 1),
+  "75%": createRiseFrame(0.85, 1),
+  to: createRiseFrame(1, 0),
+});
+
+const FloatingLabel = memo(function FloatingLabel({ x, y, text, color, id }) {
   const { isTablet } = useScreenSize();
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(withTiming(1, { duration: DURATION_MS }));
-  }, [progress]);
-  const riseStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: -RISE_DISTANCE * progress.get() },
-      {
-        scale: interpolate(progress.get(), [0, 0.12, 0.85, 1], [0.6, 1, 1, 0]),
-      },
-    ],
-  }));
   return (
-    <Animated.View
+    <MotionView
       style={[
         styles.label,
-        { left: x - LABEL_WIDTH / 2, top: y - 16 },
-        riseStyle,
+        { left: x - LABEL_WIDTH / 2, top: y - 16, zIndex: id },
+        {
+          animationDuration: 900,
+          animationFillMode: "forwards",
+          animationName: getRiseKeyframes(Math.floor(id / MAX_LABEL_COUNT)),
+          animationTimingFunction: "linear",
+        },
       ]}
     >
       <View style={[styles.pill, { backgroundColor: color ?? COLORS.yellow }]}>
@@ -47,7 +46,7 @@ const FloatingLabel = memo(function FloatingLabel({ x, y, text, color }) {
           {text}
         </Text>
       </View>
-    </Animated.View>
+    </MotionView>
   );
 });
 
@@ -56,23 +55,27 @@ const FloatingLabel = memo(function FloatingLabel({ x, y, text, color }) {
  * floats a label up from that point without rendering the parent.
  */
 const FloatingLabels = ({ ref }) => {
-  // A finished label stays mounted until it is displaced: removing it would cost a commit.
+  // A finished label stays mounted, and a later label reuses its views.
   const [labels, setLabels] = useState([]);
+  const nextIdRef = useRef(0);
   useImperativeHandle(
     ref,
     () => ({
-      showLabel: (label) =>
-        setLabels((previousLabels) => [
-          ...previousLabels.slice(1 - MAX_LABEL_COUNT),
-          { ...label, id: (previousLabels.at(-1)?.id ?? 0) + 1 },
-        ]),
+      showLabel: (label) => {
+        const id = nextIdRef.current++;
+        setLabels((previousLabels) => {
+          const nextLabels = [...previousLabels];
+          nextLabels[id % MAX_LABEL_COUNT] = { ...label, id };
+          return nextLabels;
+        });
+      },
     }),
     []
   );
   return (
     <View aria-hidden style={styles.layer}>
-      {labels.map(({ id, ...label }) => (
-        <FloatingLabel key={id} {...label} />
+      {labels.map((label) => (
+        <FloatingLabel key={label.id % MAX_LABEL_COUNT} {...label} />
       ))}
     </View>
   );

@@ -1,28 +1,17 @@
 import { View } from "react-native";
 
+import { getActivationProps } from "./activation";
+
 /**
  * A cell of a board whose touches go to one gesture. A screen reader cannot make
- * that gesture, so it calls `onActivate`, or `onLongPress` under `longPressLabel`.
+ * that gesture, so it calls `onActivate`, or the optional action `longPress`.
  */
-const GestureCell = ({
-  label,
-  onActivate,
-  longPressLabel,
-  onLongPress,
-  ...viewProps
-}) => (
+const GestureCell = ({ label, onActivate, longPress, ...viewProps }) => (
   <View
     accessible
     role="button"
     aria-label={label}
-    onAccessibilityTap={onActivate}
-    accessibilityActions={[
-      { name: "activate" },
-      ...(longPressLabel ? [{ name: "longpress", label: longPressLabel }] : []),
-    ]}
-    onAccessibilityAction={({ nativeEvent }) =>
-      nativeEvent.actionName === "longpress" ? onLongPress() : onActivate()
-    }
+    {...getActivationProps(onActivate, longPress)}
     {...viewProps}
   />
 );

@@ -1,6 +1,6 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable } from "react-native";
 
-import { COLORS } from "../../constants/colors";
+import { getKeyStyle } from "./style";
 
 /**
  * One key of a keyboard or pad. It is cheaper to mount than Button, plays no
@@ -8,7 +8,7 @@ import { COLORS } from "../../constants/colors";
  */
 const Key = ({
   label,
-  color = COLORS.white,
+  color,
   isDisabled = false,
   style,
   ...pressableProps
@@ -16,31 +16,13 @@ const Key = ({
   <Pressable
     role="button"
     aria-label={label}
+    android_disableSound
     disabled={isDisabled}
-    style={({ pressed }) => [
-      styles.key,
-      { backgroundColor: color },
-      isDisabled && styles.disabled,
-      style,
-      pressed && styles.pressed,
-    ]}
+    style={({ pressed }) =>
+      getKeyStyle({ color, isDisabled, isPressed: pressed, style })
+    }
     {...pressableProps}
   />
 );
-
-const styles = StyleSheet.create({
-  key: {
-    alignItems: "center",
-    borderBottomWidth: 5,
-    borderColor: COLORS.outline,
-    borderRadius: 11,
-    borderWidth: 2.5,
-    justifyContent: "center",
-  },
-  disabled: { opacity: 0.45 },
-  pressed: { transform: [{ translateY: 2 }, { scale: 0.94 }] },
-});
-
-export { styles as KEY_STYLES };
 
 export default Key;

@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
-import { useTouchDownProps } from "../../hooks/useTouchDownProps";
 import { formatMessage } from "../../i18n";
-import Key from "../Key";
 import ToolKey from "../ToolKey";
+import TouchDownKey from "../TouchDownKey";
 
 const NumberKey = memo(function NumberKey({
   KeyFace,
@@ -21,14 +20,13 @@ const NumberKey = memo(function NumberKey({
   onSelect,
 }) {
   const theme = useTheme();
-  const touchDownProps = useTouchDownProps(() => onSelect(value));
   const restingColor = isNotesMode ? COLORS.purple : COLORS.white;
   return (
-    <Key
+    <TouchDownKey
       label={label}
       color={isHighlighted ? COLORS.yellow : restingColor}
       isDisabled={isDisabled}
-      {...touchDownProps}
+      onActivate={() => onSelect(value)}
       style={[
         { width, height },
         isNotesMode && styles.notesKey,
@@ -39,7 +37,7 @@ const NumberKey = memo(function NumberKey({
       ]}
     >
       <KeyFace {...{ value, remainingCount, width, height, isNotesMode }} />
-    </Key>
+    </TouchDownKey>
   );
 });
 

@@ -1,10 +1,29 @@
-import Animated from "react-native-reanimated";
+import { useState } from "react";
 
-import { usePulse } from "../../hooks/usePulse";
+import MotionView from "../MotionView";
+import { getPopStyle } from "../MotionView/pop";
 
-/** Springs its children from `fromScale` whenever `value` changes, without remounting them. */
-const PopOnChange = ({ value, fromScale = 0.8, style, ...viewProps }) => (
-  <Animated.View style={[style, usePulse(value, fromScale)]} {...viewProps} />
-);
+/**
+ * Springs its children from `fromScale` whenever `value` changes, without
+ * remounting them. With `isMountAnimated` it also does so on mount.
+ */
+const PopOnChange = ({
+  value,
+  fromScale = 0.8,
+  isMountAnimated = false,
+  style,
+  ...viewProps
+}) => {
+  const [pop, setPop] = useState({ value, count: Number(isMountAnimated) });
+  if (pop.value !== value) {
+    setPop({ value, count: pop.count + 1 });
+  }
+  return (
+    <MotionView
+      style={[style, pop.count > 0 && getPopStyle(fromScale, pop.count)]}
+      {...viewProps}
+    />
+  );
+};
 
 export default PopOnChange;

@@ -1,17 +1,21 @@
+import { useState } from "react";
 import { Pressable } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
+import {
+  createCSSAnimatedComponent,
+  useReducedMotion,
 } from "react-native-reanimated";
 
 import { useFeedback } from "../../hooks/useFeedback";
+import { getPopStyle } from "../MotionView/pop";
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const AnimatedPressable = createCSSAnimatedComponent(Pressable);
 
 const PRESSED_SCALE = 0.94;
-const RELEASE_SPRING = { damping: 11, stiffness: 320, mass: 0.6 };
+
+const PRESS_STYLES = {
+  pressed: { transform: [{ scale: PRESSED_SCALE }] },
+  released: getPopStyle(PRESSED_SCALE),
+};
 
 /** A button that shrinks under the finger. A null `feedback` makes it silent. */
 const SpringPressable = ({
@@ -22,10 +26,8 @@ const SpringPressable = ({
   ...pressableProps
 }) => {
   const playFeedback = useFeedback();
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
+  const isMotionReduced = useReducedMotion();
+  const [pressState, setPressState] = useState(null);
 
   const handlePress = () => {
     if (feedback) {
@@ -39,9 +41,10 @@ const SpringPressable = ({
       role="button"
       disabled={isDisabled}
       onPress={handlePress}
-      onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: 70 }))}
-      onPressOut={() => scale.set(withSpring(1, RELEASE_SPRING))}
-      style={[style, scaleStyle]}
+      android_disableSound
+      onPressIn={() => setPressState("pressed")}
+      onPressOut={() => setPressState(isMotionReduced ? null : "released")}
+      style={[style, PRESS_STYLES[pressState]]}
       {...pressableProps}
     />
   );

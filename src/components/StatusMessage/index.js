@@ -8,18 +8,12 @@ import Text from "../Text";
 export const STATUS_MESSAGE_HEIGHT = 40;
 
 /** Up to two lines that tell the player what to do; each change is announced. */
-const StatusMessage = ({ message, isEmphasized = false }) => {
+const StatusMessage = ({ message }) => {
   const { isTablet } = useScreenSize();
-  const fontSize = (isEmphasized ? 20 : 16) + (isTablet ? 3 : 0);
   useAnnouncement(message);
   return (
     <View style={styles.container}>
-      <Text
-        variant={isEmphasized ? "display" : "body"}
-        size={fontSize}
-        isSecondary={!isEmphasized}
-        isCentered
-      >
+      <Text variant="display" size={isTablet ? 23 : 20} isCentered>
         {message}
       </Text>
     </View>

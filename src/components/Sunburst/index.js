@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { COLORS } from "../../constants/colors";
@@ -21,19 +21,21 @@ const RAYS_PATH = Array.from(
 
 /** Pale rays from the centre of its parent, which must clip them to its corners. */
 const Sunburst = () => (
-  <Svg
-    width="100%"
-    height="100%"
-    viewBox="-50 -50 100 100"
-    preserveAspectRatio="xMidYMid slice"
-    style={StyleSheet.absoluteFill}
-  >
-    <Path
-      d={RAYS_PATH}
-      fill={COLORS.white}
-      fillOpacity={useTheme().isDark ? 0.05 : 0.4}
-    />
-  </Svg>
+  // On a phone, a percentage size would leave out the padding of the parent.
+  <View style={StyleSheet.absoluteFill}>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="-50 -50 100 100"
+      preserveAspectRatio="xMidYMid slice"
+    >
+      <Path
+        d={RAYS_PATH}
+        fill={COLORS.white}
+        fillOpacity={useTheme().isDark ? 0.05 : 0.4}
+      />
+    </Svg>
+  </View>
 );
 
 export default memo(Sunburst);

@@ -2,6 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
+import { getActivationProps } from "../../components/GestureCell/activation";
+
 /**
  * The board of a paddle game. `gesture` is attached outside `shakeStyle`, so a
  * shake does not move its coordinates. A screen reader can call `onActivate`.
@@ -12,9 +14,7 @@ const CourtView = ({ gesture, label, shakeStyle, onActivate, children }) => (
       accessible
       role="img"
       aria-label={label}
-      accessibilityActions={onActivate && [{ name: "activate" }]}
-      onAccessibilityTap={onActivate}
-      onAccessibilityAction={onActivate}
+      {...(onActivate && getActivationProps(onActivate))}
       style={styles.touchArea}
     >
       <Animated.View style={[styles.content, shakeStyle]}>

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from "react";
+import { memo, useImperativeHandle, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import LetterTile from "../../components/LetterTile";
@@ -17,7 +17,9 @@ const KeyPreview = ({ ref }) => {
       showKey: (key, touchId) => setPress({ ...key, touchId }),
       hideKey: (touchId) =>
         setPress((lastPress) =>
-          lastPress?.touchId === touchId ? null : lastPress
+          lastPress?.touchId === touchId
+            ? { ...lastPress, touchId: null }
+            : lastPress
         ),
     }),
     []
@@ -25,9 +27,13 @@ const KeyPreview = ({ ref }) => {
   if (!press) {
     return null;
   }
-  const { name, frame } = press;
+  // A released preview stays mounted, so that the next press only moves it.
+  const { name, frame, touchId } = press;
   return (
-    <View aria-hidden style={[styles.shade, frame]}>
+    <View
+      aria-hidden
+      style={[styles.shade, frame, touchId === null && styles.hidden]}
+    >
       {isLetter(name) && (
         <View style={{ top: -frame.height * 1.1, width: frame.height }}>
           <LetterTile letter={name} color={COLORS.blue} width={frame.height} />
@@ -38,6 +44,7 @@ const KeyPreview = ({ ref }) => {
 };
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   shade: {
     alignItems: "center",
     backgroundColor: `${COLORS.outline}40`,
@@ -47,4 +54,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default KeyPreview;
+export default memo(KeyPreview);

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import GestureCell from "../../components/GestureCell";
 import Icon from "../../components/Icon";
-import { KEY_STYLES } from "../../components/Key";
+import { getKeyStyle } from "../../components/Key/style";
 import LetterStateBadge, {
   LETTER_STATE_COLORS,
 } from "../../components/LetterStateBadge";
@@ -16,14 +16,14 @@ const KeyboardKey = ({
   name,
   frame,
   state,
-  color = LETTER_STATE_COLORS[state] ?? COLORS.white,
+  color = LETTER_STATE_COLORS[state],
   getLabel,
   onPress,
 }) => (
   <GestureCell
     label={getLabel(name, state)}
     onActivate={() => onPress(name)}
-    style={[KEY_STYLES.key, styles.key, frame, { backgroundColor: color }]}
+    style={getKeyStyle({ color, style: [styles.key, frame] })}
   >
     {name in ACTION_ICONS ? (
       <Icon name={ACTION_ICONS[name]} size={frame.height * 0.5} />

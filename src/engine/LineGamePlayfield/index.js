@@ -9,11 +9,12 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useStableCallback } from "../../hooks/useStableCallback";
 import { formatMessage } from "../../i18n";
+import { formatPlayerName } from "../labels";
 import { COMPUTER_NUMBER, createLineGame, getTurnNumber } from "../lineGame";
 import LineGameView from "../LineGameView";
 import { useTurnBasedGame } from "../useTurnBasedGame";
 
-import { getPlayerName, getRoundStatus } from "./status";
+import { getRoundStatus } from "./status";
 
 const COMPUTER_DELAY_MS = 650;
 const PLAYER_NUMBERS = [1, 2];
@@ -101,7 +102,7 @@ const LineGamePlayfield = ({ definition, boardKit, ...props }) => {
       canMove={!outcome && !isComputerTurn && !isOver}
       players={PLAYER_NUMBERS.map((number) => ({
         number,
-        name: getPlayerName(number, isSolo),
+        name: formatPlayerName(number, isSolo),
         winCount: G.resultCounts[number],
       }))}
       status={getRoundStatus({

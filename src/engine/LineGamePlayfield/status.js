@@ -65,12 +65,3 @@ export const getRoundStatus = ({
     getHintStatus(definition.rules, G.board, scope);
   return hintStatus || createStatus("happy", `${scope}.prompt`);
 };
-
-export const getPlayerName = (playerNumber, isSolo) => {
-  if (!isSolo) {
-    return formatMessage("common.playerNumber", { number: playerNumber });
-  }
-  return formatMessage(
-    playerNumber === HUMAN_NUMBER ? "common.you" : "common.computer"
-  );
-};

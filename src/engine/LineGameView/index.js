@@ -1,15 +1,15 @@
-import { useDeferredValue, useEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import CoachMessage, {
   useCoachMessageHeight,
 } from "../../components/CoachMessage";
+import Deferred from "../../components/Deferred";
 import PlayerBadges, {
   PLAYER_BADGES_HEIGHT,
   PLAYER_EMBLEM_SIZE,
 } from "../../components/PlayerBadges";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useShake } from "../../hooks/useShake";
 import { useSizeClass } from "../../hooks/useSizeClass";
@@ -87,14 +87,6 @@ const LineGameView = ({
       statusHeight + (renderActions ? ACTION_GAP + actionHeight : 0),
   });
 
-  // This follows CoachMessage's own announcement, which VoiceOver then drops.
-  useAnnouncement(
-    useDeferredValue(
-      lastCell !== null &&
-        `${boardKit.describeMove(board, lastCell)}. ${status.message}`
-    )
-  );
-
   const soundedCellRef = useRef(lastCell);
   useEffect(() => {
     if (lastCell !== null && lastCell !== soundedCellRef.current) {
@@ -125,35 +117,46 @@ const LineGameView = ({
 
   const raisedNumber = outcome ? outcome.winnerNumber : turnNumber;
   // The header and the controls render after the frame that shows a move.
-  const header = useDeferredValue(
-    <PlayerBadges
-      height={badgeHeight}
-      activeIndex={players.findIndex(({ number }) => number === raisedNumber)}
-      players={players.map(({ number, name, winCount }) => ({
-        name,
-        caption: getCaption(
-          winCount,
-          !outcome && number === turnNumber ? turnCaption : null
-        ),
-        emblem: (
-          <View role="img" aria-label={boardKit.getPieceName(number)}>
-            <Piece playerNumber={number} size={emblemSize} />
-          </View>
-        ),
-      }))}
-    />
+  const header = (
+    <Deferred>
+      <PlayerBadges
+        height={badgeHeight}
+        activeIndex={players.findIndex(({ number }) => number === raisedNumber)}
+        players={players.map(({ number, name, winCount }) => ({
+          name,
+          caption: getCaption(
+            winCount,
+            !outcome && number === turnNumber ? turnCaption : null
+          ),
+          emblem: (
+            <View role="img" aria-label={boardKit.getPieceName(number)}>
+              <Piece playerNumber={number} size={emblemSize} />
+            </View>
+          ),
+        }))}
+      />
+    </Deferred>
   );
 
-  const controls = useDeferredValue(
-    <View style={styles.controls}>
-      <CoachMessage {...status} isHighlighted={Boolean(outcome)} />
-      {renderActions && (
-        <View style={[styles.actions, { height: actionHeight }]}>
-          {renderActions(buttonSize)}
-        </View>
-      )}
-    </View>,
-    null
+  const controls = (
+    <Deferred isMountDeferred>
+      <View style={styles.controls}>
+        <CoachMessage
+          {...status}
+          isHighlighted={Boolean(outcome)}
+          announcement={
+            lastCell === null
+              ? status.message
+              : `${boardKit.describeMove(board, lastCell)}. ${status.message}`
+          }
+        />
+        {renderActions && (
+          <View style={[styles.actions, { height: actionHeight }]}>
+            {renderActions(buttonSize)}
+          </View>
+        )}
+      </View>
+    </Deferred>
   );
 
   const { x, y } = boardKit.getCellPoint(lastCell ?? 0);

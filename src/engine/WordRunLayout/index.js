@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import DoubleTapGuard from "../../components/DoubleTapGuard";
 import FinishButton from "../../components/FinishButton";
 import Text from "../../components/Text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import Keyboard from "../Keyboard";
 import PlayfieldLayout from "../PlayfieldLayout";
@@ -35,7 +35,6 @@ const WordRunLayout = ({
   const { title, caption, announcement = title } = status;
   useAnnouncement(announcement);
   const [cardWordNumber, setCardWordNumber] = useState(null);
-  const guardStyle = useDoubleTapGuard(G.wordNumber);
   const hasRoundCard = cardWordNumber === G.wordNumber;
   usePausableTimeout(
     () => setCardWordNumber(G.wordNumber),
@@ -72,14 +71,14 @@ const WordRunLayout = ({
   const controls = (
     <>
       <View style={hasRoundCard && styles.hidden}>{legend}</View>
-      <View collapsable={false} style={guardStyle}>
+      <DoubleTapGuard value={G.wordNumber}>
         <Keyboard
           {...keyboardProps}
           width={layout.controlsWidth}
           keyHeight={layout.keyHeight}
           isHidden={hasRoundCard}
         />
-      </View>
+      </DoubleTapGuard>
       {hasRoundCard && (
         <RoundCard
           gameId={gameId}

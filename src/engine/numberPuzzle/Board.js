@@ -122,7 +122,7 @@ const Board = ({ appearance, puzzle, metrics, play }) => {
         {hint && (
           <HintLayer
             {...{ metrics, hint, hasStar }}
-            hasVeil={play.isHintRequested}
+            hasScrim={play.isHintRequested}
           />
         )}
         <Deferred>

@@ -1,11 +1,10 @@
 import { memo, useState } from "react";
-import Animated from "react-native-reanimated";
 
 import GestureCell from "../../components/GestureCell";
-import { usePulse } from "../../hooks/usePulse";
+import PopOnChange from "../../components/PopOnChange";
 import { formatMessage } from "../../i18n";
 import { getCellFrame } from "../cellGeometry";
-import { getColumn, getRow } from "../grid";
+import { formatCellPosition } from "../labels";
 
 import { listValues } from "./masks";
 import Notes from "./Notes";
@@ -20,10 +19,7 @@ const formatMask = (key, mask) =>
 const getCellLabel = (props) => {
   const { metrics, cell, value, isGiven, status, hintRole } = props;
   return [
-    formatMessage("common.cellPosition", {
-      row: getRow(metrics.grid, cell) + 1,
-      column: getColumn(metrics.grid, cell) + 1,
-    }),
+    formatCellPosition(metrics.grid, cell),
     value || formatMessage("puzzles.cell.empty"),
     isGiven && formatMessage("puzzles.cell.given"),
     status === "conflict" && formatMessage("puzzles.cell.conflict"),
@@ -36,12 +32,6 @@ const getCellLabel = (props) => {
     .join(", ");
 };
 
-const Pulse = ({ trigger, children }) => (
-  <Animated.View style={usePulse(trigger, PULSE_SCALE, null)}>
-    {children}
-  </Animated.View>
-);
-
 /**
  * `status` is "normal", "conflict" or "complete". A piece pulses when it or its status
  * changes. The cell responds at touch-down, and is cheaper to mount than a Pressable.
@@ -51,7 +41,7 @@ const Cell = (props) => {
   const { noteMask, hintMask, crossedMask, isSelected, onSelect } = props;
   const { grid, cellSize } = metrics;
   const pieceState = `${value}-${status}`;
-  // Null after the first change: a cell that has not changed mounts no animation hooks.
+  // Null after the first change: a cell that has not changed mounts no animated view.
   const [initialState, setInitialState] = useState(pieceState);
   if (initialState !== null && initialState !== pieceState) {
     setInitialState(null);
@@ -59,7 +49,13 @@ const Cell = (props) => {
 
   const renderPiece = () => {
     const piece = <Piece {...{ value, isGiven, status }} size={cellSize} />;
-    return initialState ? piece : <Pulse trigger={pieceState}>{piece}</Pulse>;
+    return initialState ? (
+      piece
+    ) : (
+      <PopOnChange value={pieceState} fromScale={PULSE_SCALE} isMountAnimated>
+        {piece}
+      </PopOnChange>
+    );
   };
   const selectCell = () => onSelect(cell);
 

@@ -1,27 +1,23 @@
-import { memo, useEffect } from "react";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { css } from "react-native-reanimated";
 import { Path } from "react-native-svg";
 
+import MotionView from "../../components/MotionView";
 import { COLORS } from "../../constants/colors";
 
 import BoardLayer from "./BoardLayer";
 import { getCellOrigin, getOutlinePath, getStarPath } from "./geometry";
 
-const FADE_TIMING = { duration: 900, easing: Easing.in(Easing.quad) };
+const FADE_ANIMATION = {
+  animationDuration: 900,
+  animationFillMode: "forwards",
+  animationName: css.keyframes({ to: { opacity: 0 } }),
+  animationTimingFunction: "ease-in",
+};
 
 /** Lights `cells` with sparkles and fades out; a new `key` replays it. */
 const CompletionFlash = ({ metrics, cells }) => {
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withTiming(0, FADE_TIMING));
-  }, [opacity]);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const { cellSize } = metrics;
   const getSparklePath = (cell) => {
     const { left, top } = getCellOrigin(metrics, cell);
@@ -30,7 +26,7 @@ const CompletionFlash = ({ metrics, cells }) => {
     return getStarPath(center, 4, cellSize * 0.17, cellSize * 0.055);
   };
   return (
-    <Animated.View style={[styles.flash, fadeStyle]}>
+    <MotionView style={[styles.flash, FADE_ANIMATION]}>
       <BoardLayer metrics={metrics}>
         <Path
           d={getOutlinePath(metrics, cells, 2, cellSize * 0.22)}
@@ -45,7 +41,7 @@ const CompletionFlash = ({ metrics, cells }) => {
           strokeLinejoin="round"
         />
       </BoardLayer>
-    </Animated.View>
+    </MotionView>
   );
 };
 

@@ -11,11 +11,11 @@ import { getOutlinePath, getStarPath } from "./geometry";
 
 // More dashed cells than this would hide the pattern of an elimination.
 const MAX_DASHED_CELL_COUNT = 4;
-// Keeps the veil inside the rounded frame of the board.
-const VEIL_RADIUS = 16;
+// Keeps the scrim inside the rounded frame of the board.
+const SCRIM_RADIUS = 16;
 
-/** Outlines the units of `hint` and marks its cells; `hasVeil` also fades the other cells. */
-const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
+/** Outlines the units of `hint` and marks its cells; `hasScrim` also fades the other cells. */
+const HintLayer = ({ metrics, hint, hasStar, hasScrim }) => {
   const theme = useTheme();
   const { grid, cellSize } = metrics;
   const { units, patternCells, blockingCells, elimination } = hint;
@@ -43,12 +43,12 @@ const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
       ...crossedCells,
     ]),
   ];
-  const veilPath =
+  const scrimPath =
     getOutlinePath(
       metrics,
       listIndexes(grid.columnCount * grid.rowCount),
       0,
-      VEIL_RADIUS
+      SCRIM_RADIUS
     ) + getOutlinePath(metrics, involvedCells, 0, 0);
 
   const renderHighlight = (path) => (
@@ -60,9 +60,9 @@ const HintLayer = ({ metrics, hint, hasStar, hasVeil }) => {
 
   return (
     <BoardLayer metrics={metrics}>
-      {hasVeil && (
+      {hasScrim && (
         <Path
-          d={veilPath}
+          d={scrimPath}
           fillRule="evenodd"
           fill={theme.isDark ? COLORS.backgroundDark : COLORS.white}
           fillOpacity={0.55}

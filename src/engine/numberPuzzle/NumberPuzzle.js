@@ -88,7 +88,9 @@ const NumberPuzzle = ({ createPuzzle, appearance, playfieldProps }) => {
   const header = (
     <View style={styles.header}>
       <View style={styles.filling}>
-        <CoachMessage {...getCoachProps(appearance, puzzle, play)} />
+        <Deferred>
+          <CoachMessage {...getCoachProps(appearance, puzzle, play)} />
+        </Deferred>
       </View>
       {isHintInHeader && (
         <HintKey play={play} width={MIN_TARGET_SIZE} height={coachHeight} />

@@ -1,6 +1,7 @@
 import { memo } from "react";
-import Svg, { G, Path } from "react-native-svg";
+import Svg, { G } from "react-native-svg";
 
+import MemoPath from "../../components/MemoPath";
 import { COLORS } from "../../constants/colors";
 
 import {
@@ -85,11 +86,13 @@ const BrickLayer = ({ stageIndex, bricks }) => {
         strokeLinejoin="round"
       >
         {Object.entries(bodies).map(([color, path]) => (
-          <Path key={color} d={path} fill={color} />
+          <MemoPath key={color} d={path} fill={color} />
         ))}
         {Object.entries(details).map(
           ([name, path]) =>
-            path !== "" && <Path key={name} d={path} {...DETAIL_STYLES[name]} />
+            path !== "" && (
+              <MemoPath key={name} d={path} {...DETAIL_STYLES[name]} />
+            )
         )}
       </G>
     </Svg>

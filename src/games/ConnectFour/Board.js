@@ -1,7 +1,8 @@
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
+import Deferred from "../../components/Deferred";
 import Icon from "../../components/Icon";
 import PopIn from "../../components/PopIn";
 import { COLORS } from "../../constants/colors";
@@ -74,17 +75,15 @@ const Board = ({
     );
 
   // A marker appears only once its disc has landed, so it can render later.
-  const markers = useDeferredValue(
-    markedCells.map((cell, index) => (
-      <Marker
-        key={`${lastCell}-${cell}`}
-        cell={cell}
-        isWinning={hasWinner}
-        delayMs={landingDelayMs + index * WINNING_MARKER_INTERVAL_MS}
-        scale={scale}
-      />
-    ))
-  );
+  const markers = markedCells.map((cell, index) => (
+    <Marker
+      key={`${lastCell}-${cell}`}
+      cell={cell}
+      isWinning={hasWinner}
+      delayMs={landingDelayMs + index * WINNING_MARKER_INTERVAL_MS}
+      scale={scale}
+    />
+  ));
 
   return (
     <View style={styles.board}>
@@ -110,7 +109,7 @@ const Board = ({
       </View>
       <View style={styles.layer}>
         <FrameFace />
-        {markers}
+        <Deferred>{markers}</Deferred>
       </View>
       <Columns
         board={board}

@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, useRef, useState } from "react";
+import { memo, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import Deferred from "../../components/Deferred";
 import GestureCell from "../../components/GestureCell";
 import { listIndexes } from "../../engine/grid";
 
@@ -14,7 +15,7 @@ const CENTER_COLUMN = 3;
 const HIGHLIGHT_INSET = 4;
 
 // A Pressable cannot follow a finger into another column, so each column is a
-// responder. It has no children, which keeps `locationX` relative to it.
+// responder. Its one child fills it, which keeps `locationX` relative to it.
 const Column = memo(function Column({
   column,
   discDigits,
@@ -46,10 +47,7 @@ const Column = memo(function Column({
   };
 
   return (
-    <GestureCell
-      label={getColumnLabel(column, [...discDigits])}
-      aria-disabled={!canMove}
-      onActivate={() => onPress(column)}
+    <View
       onStartShouldSetResponder={() => true}
       onResponderGrant={handleGrant}
       onResponderMove={(event) => onAim(getTouchedColumn(event))}
@@ -60,7 +58,14 @@ const Column = memo(function Column({
         styles.column,
         { left: getColumnX(column) * scale - width / 2, width },
       ]}
-    />
+    >
+      <GestureCell
+        aria-disabled={!canMove}
+        label={getColumnLabel(column, [...discDigits])}
+        onActivate={() => onPress(column)}
+        style={styles.target}
+      />
+    </View>
   );
 });
 
@@ -109,18 +114,20 @@ const Columns = ({ board, turnNumber, canMove, scale, onMove }) => {
   const [aimedColumn, setAimedColumn] = useState(null);
   const previewColumn = aimedColumn ?? CENTER_COLUMN;
   // The labels render after the frame that shows a move; `onMove` checks the turn itself.
-  const targets = useDeferredValue(
-    COLUMNS.map((column) => (
-      <Column
-        key={column}
-        column={column}
-        discDigits={listColumnDiscs(board, column).join("")}
-        canMove={canMove}
-        scale={scale}
-        onAim={setAimedColumn}
-        onPress={onMove}
-      />
-    ))
+  const targets = useMemo(
+    () =>
+      COLUMNS.map((column) => (
+        <Column
+          key={column}
+          column={column}
+          discDigits={listColumnDiscs(board, column).join("")}
+          canMove={canMove}
+          scale={scale}
+          onAim={setAimedColumn}
+          onPress={onMove}
+        />
+      )),
+    [board, canMove, scale, onMove]
   );
   return (
     <>
@@ -133,13 +140,14 @@ const Columns = ({ board, turnNumber, canMove, scale, onMove }) => {
           scale={scale}
         />
       )}
-      {targets}
+      <Deferred>{targets}</Deferred>
     </>
   );
 };
 
 const styles = StyleSheet.create({
   column: { bottom: 0, position: "absolute", top: 0 },
+  target: { flex: 1 },
   preview: { alignItems: "center", pointerEvents: "none" },
   layer: { position: "absolute" },
   highlight: { backgroundColor: "#FFFFFF40" },

@@ -1,67 +1,62 @@
-import { useEffect } from "react";
-import { StyleSheet } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { css } from "react-native-reanimated";
+
+import MotionView from "../../components/MotionView";
 
 import Disc, { DISC_SIZE } from "./Disc";
 import { getCellPoint, LANE_Y } from "./geometry";
 
 const FALL_MS_PER_ROOT_UNIT = 18;
-// Each bounce as a share of the height of the fall.
-const BOUNCE_RATIOS = [0.08, 0.02];
+
+// The disc sits at the foot of a view as tall as its fall, so that one set of
+// keyframes, in percent of that height, serves every row.
+const createFrame = (heightPercent, animationTimingFunction) => ({
+  animationTimingFunction,
+  transform: [{ translateY: `${-heightPercent}%` }],
+});
+
+// The share of the animation before the first bounce.
+const FALL_RATIO = 0.54;
+const FALL_KEYFRAMES = css.keyframes({
+  from: createFrame(100, "ease-in"),
+  [FALL_RATIO]: createFrame(0, "ease-out"),
+  0.69: createFrame(8, "ease-in"),
+  0.84: createFrame(0, "ease-out"),
+  0.92: createFrame(2, "ease-in"),
+  to: createFrame(0, "linear"),
+});
+
+const getFallDistance = (cell) => getCellPoint(cell).y - LANE_Y;
 
 /** Under constant acceleration, the time grows with the root of the distance. */
-const getTravelMs = (distance) => FALL_MS_PER_ROOT_UNIT * Math.sqrt(distance);
-
 export const getFallDurationMs = (cell) =>
-  getTravelMs(getCellPoint(cell).y - LANE_Y);
-
-const animateFall = (distance) =>
-  withTiming(0, {
-    duration: getTravelMs(distance),
-    easing: Easing.in(Easing.quad),
-  });
-
-const animateRise = (distance) =>
-  withTiming(distance, {
-    duration: getTravelMs(distance),
-    easing: Easing.out(Easing.quad),
-  });
+  FALL_MS_PER_ROOT_UNIT * Math.sqrt(getFallDistance(cell));
 
 /** Drops from above the frame into `cell` on mount, and bounces. */
 const FallingDisc = ({ cell, playerNumber, scale }) => {
-  const { x, y } = getCellPoint(cell);
-  const distance = y - LANE_Y;
-  const height = useSharedValue(distance);
-  useEffect(() => {
-    const bounces = BOUNCE_RATIOS.flatMap((ratio) => [
-      animateRise(distance * ratio),
-      animateFall(distance * ratio),
-    ]);
-    height.set(withSequence(animateFall(distance), ...bounces));
-  }, [height, distance]);
-  const fallStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -height.get() * scale }],
-  }));
   const size = DISC_SIZE * scale;
+  const fallStyle = {
+    animationDuration: getFallDurationMs(cell) / FALL_RATIO,
+    animationFillMode: "forwards",
+    animationName: FALL_KEYFRAMES,
+    height: getFallDistance(cell) * scale,
+    left: getCellPoint(cell).x * scale - size / 2,
+    top: LANE_Y * scale + size / 2,
+    width: size,
+  };
   return (
-    <Animated.View
-      style={[
-        styles.disc,
-        { left: x * scale - size / 2, top: y * scale - size / 2 },
-        fallStyle,
-      ]}
-    >
-      <Disc playerNumber={playerNumber} size={size} />
-    </Animated.View>
+    <MotionView style={[styles.path, fallStyle]}>
+      <View style={styles.disc}>
+        <Disc playerNumber={playerNumber} size={size} />
+      </View>
+    </MotionView>
   );
 };
 
-const styles = StyleSheet.create({ disc: { position: "absolute" } });
+const styles = StyleSheet.create({
+  path: { position: "absolute", transform: [{ translateY: "-100%" }] },
+  disc: { bottom: 0, position: "absolute" },
+});
 
-export default FallingDisc;
+export default memo(FallingDisc);

@@ -15,13 +15,14 @@ import { createBoard } from "./rules";
 
 const { x, y, width, height, rx } = FRAME;
 const HOLE_POINTS = createBoard().map((_, cell) => getCellPoint(cell));
-const corner = (deltaX, deltaY) => `a${rx} ${rx} 0 0 1 ${deltaX} ${deltaY}`;
+const formatCorner = (deltaX, deltaY) =>
+  `a${rx} ${rx} 0 0 1 ${deltaX} ${deltaY}`;
 
 const FACE_PATH = [
-  `M${x + rx} ${y}h${width - 2 * rx}${corner(rx, rx)}`,
-  `v${height - 2 * rx}${corner(-rx, rx)}`,
-  `h${2 * rx - width}${corner(-rx, -rx)}`,
-  `v${2 * rx - height}${corner(rx, -rx)}z`,
+  `M${x + rx} ${y}h${width - 2 * rx}${formatCorner(rx, rx)}`,
+  `v${height - 2 * rx}${formatCorner(-rx, rx)}`,
+  `h${2 * rx - width}${formatCorner(-rx, -rx)}`,
+  `v${2 * rx - height}${formatCorner(rx, -rx)}z`,
   formatCircles(HOLE_POINTS, HOLE_RADIUS),
 ].join("");
 

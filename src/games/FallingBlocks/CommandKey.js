@@ -4,14 +4,13 @@ import Svg, { Path } from "react-native-svg";
 
 import { createStroke } from "../../components/Drawing/layers";
 import { ICONS } from "../../components/Icon/paths";
-import Key from "../../components/Key";
 import Text from "../../components/Text";
+import TouchDownKey from "../../components/TouchDownKey";
 import { COLORS } from "../../constants/colors";
 import { formatMessage } from "../../i18n";
 
 import { INITIAL_CONTROLS } from "./game";
 
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 const MIN_CAPTIONED_SIZE = 60;
 const KEYS = {
   left: { color: COLORS.blue, icon: ICONS.left.d },
@@ -39,12 +38,12 @@ const CommandKey = ({ command, onActivate, isDisabled, size, x, y }) => {
     borderRadius: size * 0.36,
   };
   return (
-    <Key
+    <TouchDownKey
       label={label}
       color={color}
       isDisabled={isDisabled}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onActivate(command)}
+      hasGesture
+      onActivate={() => onActivate(command)}
       style={[styles.key, frame]}
     >
       <Svg width={iconSize} height={iconSize} viewBox="0 0 24 24">
@@ -59,7 +58,7 @@ const CommandKey = ({ command, onActivate, isDisabled, size, x, y }) => {
           {label}
         </Text>
       )}
-    </Key>
+    </TouchDownKey>
   );
 };
 

@@ -16,7 +16,7 @@ import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
-import { formatMessage } from "../../i18n";
+import { createScopedFormatter } from "../../i18n";
 
 import { SKY_COLORS } from "./Scenery";
 import { getSpeed, GOAL_LINE_COUNT } from "./scoring";
@@ -38,24 +38,23 @@ const POCKET_LAYERS = [
   createShape(formatEllipsePair(50, 63, 29, 10, 7.5), COLORS.orange),
 ];
 
-const formatText = (key, values) =>
-  formatMessage(`games.fallingblocks.${key}`, values);
+const formatGameMessage = createScopedFormatter("games.fallingblocks");
 
-const formatType = (type) => formatText(`pieces.${type}`);
+const formatType = (type) => formatGameMessage(`pieces.${type}`);
 
 const NextWindow = memo(function NextWindow({ nextTypes, width }) {
   return (
     <View
       accessible
       role="img"
-      aria-label={formatText("nextLabel", {
+      aria-label={formatGameMessage("nextLabel", {
         pieces: nextTypes.map(formatType).join(", "),
       })}
       style={styles.window}
     >
       <View style={styles.title}>
         <Text variant="heading" size={width * 0.2} color={COLORS.textPrimary}>
-          {formatText("next")}
+          {formatGameMessage("next")}
         </Text>
       </View>
       <View style={styles.queue}>
@@ -79,7 +78,7 @@ const GoalDial = memo(function GoalDial({ lineCount, level, width }) {
     <View
       accessible
       role="img"
-      aria-label={formatText(
+      aria-label={formatGameMessage(
         isComplete ? "goalDoneLabel" : "goalLabel",
         values
       )}
@@ -105,20 +104,20 @@ const GoalDial = memo(function GoalDial({ lineCount, level, width }) {
           size={width * (isComplete ? 0.28 : 0.19)}
           color={COLORS.textPrimary}
         >
-          {isComplete ? lineCount : formatText("goalProgress", values)}
+          {isComplete ? lineCount : formatGameMessage("goalProgress", values)}
         </Text>
         <Text
           variant="heading"
           size={width * 0.14}
           color={COLORS.textSecondary}
         >
-          {formatText("rows")}
+          {formatGameMessage("rows")}
         </Text>
       </PopOnChange>
       <View style={styles.speed}>
         <Icon name="lightning" size={width * 0.19} color={COLORS.yellow} />
         <Text variant="display" size={width * 0.16} color={COLORS.surface}>
-          {formatText("speed", values)}
+          {formatGameMessage("speed", values)}
         </Text>
       </View>
     </View>
@@ -132,8 +131,8 @@ const Pocket = memo(function Pocket({ heldType, expression, width }) {
       role="img"
       aria-label={
         heldType
-          ? formatText("heldLabel", { piece: formatType(heldType) })
-          : formatText("emptyPocketLabel")
+          ? formatGameMessage("heldLabel", { piece: formatType(heldType) })
+          : formatGameMessage("emptyPocketLabel")
       }
     >
       <Svg width={width} height={width * 1.4} viewBox="0 0 100 140">

@@ -1,65 +1,61 @@
-import { useEffect } from "react";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withSequence,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
+import { css } from "react-native-reanimated";
+
+import MotionView from "../../components/MotionView";
+import { getPopStyle, OVERSHOOT_EASING } from "../../components/MotionView/pop";
 
 import { LETTER_REVEAL_MS } from "./game";
 
-const TYPED_SCALE = 1.18;
 const JUMP_STAGGER_MS = 80;
-const RISE_DURATION_MS = 150;
-const SETTLE_SPRING = { damping: 11, stiffness: 320, mass: 0.6 };
 
-/**
- * Pops `children` on mount, holds them edge-on while `isFlipping`, and makes
- * them jump by `jumpHeight` when `isWinning` becomes true.
- */
-const AnimatedTile = ({
-  isFlipping,
-  isWinning,
-  jumpHeight,
-  columnIndex,
-  children,
-}) => {
-  const scale = useSharedValue(TYPED_SCALE);
-  const flipScale = useSharedValue(1);
-  const lift = useSharedValue(0);
+const createFrame = (translateY, scaleY) => ({
+  transform: [{ translateY }, { scaleY }],
+});
 
-  useEffect(() => {
-    scale.set(withSpring(1, SETTLE_SPRING));
-  }, [scale]);
+const createAnimation = (keyframes, animationDuration, easing) => ({
+  animationDuration,
+  animationFillMode: "forwards",
+  animationName: css.keyframes(keyframes),
+  animationTimingFunction: easing,
+});
 
-  useEffect(() => {
-    if (!isFlipping) {
-      return undefined;
-    }
-    flipScale.set(withTiming(0, { duration: LETTER_REVEAL_MS }));
-    return () => flipScale.set(withSpring(1, SETTLE_SPRING));
-  }, [flipScale, isFlipping]);
+const UPRIGHT = createFrame("0%", 1);
+const EDGE_ON = createFrame("0%", 0);
 
-  useEffect(() => {
-    if (isWinning) {
-      const jump = withSequence(
-        withTiming(1, { duration: RISE_DURATION_MS }),
-        withSpring(0, SETTLE_SPRING)
-      );
-      lift.set(withDelay(columnIndex * JUMP_STAGGER_MS, jump));
-    }
-  }, [lift, isWinning, columnIndex]);
+const TYPE_ANIMATION = getPopStyle(1.18);
+const FLIP_AWAY_ANIMATION = createAnimation(
+  { from: UPRIGHT, to: EDGE_ON },
+  LETTER_REVEAL_MS,
+  "ease-in"
+);
+const FLIP_BACK_ANIMATION = createAnimation(
+  { from: EDGE_ON, to: UPRIGHT },
+  260,
+  OVERSHOOT_EASING
+);
+const JUMP_ANIMATION = createAnimation(
+  {
+    from: UPRIGHT,
+    "35%": createFrame("-35%", 1),
+    "70%": createFrame("6%", 1),
+    to: UPRIGHT,
+  },
+  480,
+  "ease-in-out"
+);
 
-  const motionStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: -lift.get() * jumpHeight },
-      { scaleX: scale.get() },
-      { scaleY: scale.get() * flipScale.get() },
-    ],
-  }));
-  return <Animated.View style={motionStyle}>{children}</Animated.View>;
+const getAnimation = ({ isWinning, isRevealed, isFlipping, columnIndex }) => {
+  if (isWinning) {
+    return { ...JUMP_ANIMATION, animationDelay: columnIndex * JUMP_STAGGER_MS };
+  }
+  if (isRevealed) {
+    return FLIP_BACK_ANIMATION;
+  }
+  return isFlipping ? FLIP_AWAY_ANIMATION : TYPE_ANIMATION;
 };
+
+/** Pops `children` on mount, turns them edge-on and back for the reveal, and makes a winning row jump. */
+const AnimatedTile = ({ children, ...tileState }) => (
+  <MotionView style={getAnimation(tileState)}>{children}</MotionView>
+);
 
 export default AnimatedTile;

@@ -78,7 +78,7 @@ const Cell = (props) => {
         <AnimatedTile
           isFlipping={props.isFlipping}
           isWinning={props.isWinning}
-          jumpHeight={size * 0.35}
+          isRevealed={Boolean(state)}
           columnIndex={columnIndex}
         >
           {tile}

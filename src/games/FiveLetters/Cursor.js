@@ -1,19 +1,19 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  withSpring,
-} from "react-native-reanimated";
 import Svg from "react-native-svg";
 
 import CatFace, { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
 import Deferred from "../../components/Deferred";
+import MotionView from "../../components/MotionView";
 import { useTheme } from "../../hooks/useTheme";
 
 import { getCellOffset } from "./geometry";
 
-const SLIDE_SPRING = { damping: 20, stiffness: 480, mass: 0.6 };
+const SLIDE_TRANSITION = {
+  transitionDuration: 120,
+  transitionProperty: "transform",
+  transitionTimingFunction: "ease-out",
+};
 
 const CAT = (
   <Svg width="100%" height="100%" viewBox={CAT_FACE_VIEW_BOX}>
@@ -24,13 +24,8 @@ const CAT = (
 /** The frame that slides to where the next letter goes. `hasCat` is false over a known letter. */
 const Cursor = ({ rowIndex, columnIndex, size, isVisible, hasCat }) => {
   const theme = useTheme();
-  const targetOffset = getCellOffset(columnIndex);
-  const offset = useDerivedValue(() => withSpring(targetOffset, SLIDE_SPRING));
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() * size }],
-  }));
   return (
-    <Animated.View
+    <MotionView
       style={[
         styles.cursor,
         {
@@ -41,15 +36,16 @@ const Cursor = ({ rowIndex, columnIndex, size, isVisible, hasCat }) => {
           opacity: isVisible ? 1 : 0,
           padding: size * 0.05,
           top: getCellOffset(rowIndex) * size,
+          transform: [{ translateX: getCellOffset(columnIndex) * size }],
           width: size,
         },
-        slideStyle,
+        SLIDE_TRANSITION,
       ]}
     >
       <View style={[styles.cat, !hasCat && styles.hidden]}>
         <Deferred isMountDeferred>{CAT}</Deferred>
       </View>
-    </Animated.View>
+    </MotionView>
   );
 };
 

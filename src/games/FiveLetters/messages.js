@@ -1,11 +1,10 @@
 import { isLetter } from "../../engine/wordRun";
-import { formatMessage } from "../../i18n";
+import { createScopedFormatter } from "../../i18n";
 
 import { WORD_LENGTH } from "./dictionary";
 import { GUESS_POINTS, MAX_GUESS_COUNT, scoreGuess } from "./game";
 
-export const formatGameMessage = (key, values) =>
-  formatMessage(`games.fiveletters.${key}`, values);
+export const formatGameMessage = createScopedFormatter("games.fiveletters");
 
 export const getLetterLabel = (letter, state) =>
   state

@@ -1,80 +1,66 @@
-import { memo, useEffect, useRef } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
 
+import MotionView from "../../components/MotionView";
+import PopOnChange from "../../components/PopOnChange";
 import { getColumn, getRow } from "../../engine/grid";
-import { formatMessage } from "../../i18n";
+import { formatCellPosition } from "../../engine/labels";
 
 import { GRID } from "./game";
 import TileFace from "./TileFace";
 
-const SLIDE = { duration: 110, easing: Easing.out(Easing.quad) };
-const POP = { duration: 90 };
-const SHRINK = { duration: 160, easing: Easing.in(Easing.exp) };
-const MERGE_SCALE = 1.2;
-
-/** Returns a shared value that slides to each new `coordinate`. */
-const useSlidingValue = (coordinate) => {
-  const slidingValue = useSharedValue(coordinate);
-  const targetRef = useRef(coordinate);
-  useEffect(() => {
-    if (coordinate !== targetRef.current) {
-      targetRef.current = coordinate;
-      slidingValue.set(withTiming(coordinate, SLIDE));
-    }
-  }, [coordinate, slidingValue]);
-  return slidingValue;
+const SLIDE_TRANSITION = {
+  transitionDuration: 110,
+  transitionProperty: "transform",
+  transitionTimingFunction: "ease-out",
 };
+const ABSORB_TRANSITION = {
+  ...SLIDE_TRANSITION,
+  transitionProperty: ["transform", "opacity"],
+  transitionTimingFunction: ["ease-out", "step-end"],
+};
+const NEW_SCALE = 0.2;
+const MERGE_SCALE = 1.25;
+
+const PoppingFace = memo(function PoppingFace({ value, size }) {
+  const [initialValue] = useState(value);
+  return (
+    <PopOnChange
+      value={value}
+      fromScale={value === initialValue ? NEW_SCALE : MERGE_SCALE}
+      isMountAnimated
+    >
+      <TileFace value={value} size={size} />
+    </PopOnChange>
+  );
+});
 
 const Tile = ({ cell, value, drawnValue, isAbsorbed, cellSize, gap }) => {
-  const column = getColumn(GRID, cell);
   const row = getRow(GRID, cell);
-  const animatedColumn = useSlidingValue(column);
-  const animatedRow = useSlidingValue(row);
-  const scale = useSharedValue(0);
-  const previousValueRef = useRef(drawnValue);
-
-  useEffect(() => {
-    const hasGrown = drawnValue > previousValueRef.current;
-    previousValueRef.current = drawnValue;
-    const finalScale = isAbsorbed ? withTiming(0, SHRINK) : withTiming(1, POP);
-    scale.set(
-      hasGrown
-        ? withSequence(withTiming(MERGE_SCALE, POP), finalScale)
-        : finalScale
-    );
-  }, [drawnValue, isAbsorbed, scale]);
-
   const pitch = cellSize + gap;
-  const motionStyle = useAnimatedStyle(() => ({
+  const positionStyle = {
+    opacity: isAbsorbed ? 0 : 1,
     transform: [
-      { translateX: gap + animatedColumn.get() * pitch },
-      { translateY: gap + animatedRow.get() * pitch },
-      { scale: scale.get() },
+      { translateX: gap + getColumn(GRID, cell) * pitch },
+      { translateY: gap + row * pitch },
     ],
-  }));
-
-  const cellLabel = formatMessage("common.cellPosition", {
-    row: row + 1,
-    column: column + 1,
-  });
+    // Ears and hats overlap the row above.
+    zIndex: isAbsorbed ? 0 : row + 1,
+  };
   return (
-    <Animated.View
+    <MotionView
       accessible={!isAbsorbed}
       aria-hidden={isAbsorbed}
       role="img"
-      aria-label={`${cellLabel}: ${value}`}
-      // Ears and hats overlap the row above.
-      style={[styles.tile, { zIndex: isAbsorbed ? 0 : row + 1 }, motionStyle]}
+      aria-label={`${formatCellPosition(GRID, cell)}: ${value}`}
+      style={[
+        styles.tile,
+        positionStyle,
+        isAbsorbed ? ABSORB_TRANSITION : SLIDE_TRANSITION,
+      ]}
     >
-      <TileFace value={drawnValue} size={cellSize} />
-    </Animated.View>
+      <PoppingFace value={drawnValue} size={cellSize} />
+    </MotionView>
   );
 };
 

@@ -1,20 +1,23 @@
-import { useEffect } from "react";
 import { StyleSheet } from "react-native";
-import Animated, {
-  Easing,
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { css } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
+import MotionView from "../../components/MotionView";
 import { COLORS } from "../../constants/colors";
 
 import { SPRITE_SIZE } from "./geometry";
 
 const BURST_SIZE = 64;
-const BURST_TIMING = { duration: 520, easing: Easing.out(Easing.cubic) };
+const BURST_ANIMATION = {
+  animationDuration: 520,
+  animationFillMode: "forwards",
+  animationName: css.keyframes({
+    from: { opacity: 1, transform: [{ scale: 0.5 }] },
+    "45%": { opacity: 1, transform: [{ scale: 1.1 }] },
+    to: { opacity: 0, transform: [{ scale: 1.2 }] },
+  }),
+  animationTimingFunction: "ease-out",
+};
 const FLASH_PATH =
   "M0-15l4 8l9-4l-3 9l7 5l-9 2l1 10l-8-6l-7 7l-1-10l-9-2l8-5l-4-9l9 3z";
 const FRAGMENTS_PATH =
@@ -22,20 +25,12 @@ const FRAGMENTS_PATH =
 
 /** Plays once on mount, at the position of `balloon`. */
 const BalloonBurst = ({ balloon, scale }) => {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(withTiming(1, BURST_TIMING));
-  }, [progress]);
-  const burstStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.85, 1], [1, 1, 0]),
-    transform: [{ scale: 0.5 + progress.get() * 0.7 }],
-  }));
   const position = {
     left: (balloon.x + (SPRITE_SIZE.width - BURST_SIZE) / 2) * scale,
     top: (balloon.y - BURST_SIZE / 2) * scale,
   };
   return (
-    <Animated.View style={[styles.burst, position, burstStyle]}>
+    <MotionView style={[styles.burst, position, BURST_ANIMATION]}>
       <Svg
         width={BURST_SIZE * scale}
         height={BURST_SIZE * scale}
@@ -47,7 +42,7 @@ const BalloonBurst = ({ balloon, scale }) => {
         <Path d={FLASH_PATH} fill={COLORS.white} />
         <Path d={FRAGMENTS_PATH} fill={balloon.color} />
       </Svg>
-    </Animated.View>
+    </MotionView>
   );
 };
 

@@ -10,7 +10,7 @@ import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
-import { getRevealedLetters } from "./game";
+import { getBalloonCount, getRevealedLetters } from "./game";
 import { getClueLabel } from "./messages";
 import Scene from "./Scene";
 import WordCell from "./WordCell";
@@ -24,6 +24,16 @@ const WORD_AREA_HEIGHT_RATIO = 1.9;
 
 export const getSceneHeight = ({ boardHeight, keyHeight }) =>
   boardHeight - 2 * OUTLINE_WIDTH - keyHeight * WORD_AREA_HEIGHT_RATIO;
+
+const END_EXPRESSIONS = { solved: "cheering", missed: "sleepy" };
+
+const getExpression = ({ status, answer, guessedLetters }) => {
+  if (status !== "playing") {
+    return END_EXPRESSIONS[status];
+  }
+  const lastLetter = guessedLetters.at(-1);
+  return !lastLetter || answer.includes(lastLetter) ? "happy" : "surprised";
+};
 
 const Board = ({ G, layout, shakeStyle, isPaused }) => {
   const theme = useTheme();
@@ -41,7 +51,9 @@ const Board = ({ G, layout, shakeStyle, isPaused }) => {
   return (
     <Panel style={styles.board}>
       <Scene
-        G={deferredG}
+        balloonCount={getBalloonCount(deferredG)}
+        wordNumber={deferredG.wordNumber}
+        expression={getExpression(deferredG)}
         width={innerWidth}
         height={getSceneHeight(layout)}
         fontScale={fontScale}

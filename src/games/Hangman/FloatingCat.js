@@ -1,15 +1,9 @@
-import { useEffect, useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
-import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
+import { css } from "react-native-reanimated";
 
+import MotionView from "../../components/MotionView";
+import { OVERSHOOT_EASING } from "../../components/MotionView/pop";
 import PopOnChange from "../../components/PopOnChange";
 
 import BalloonBurst from "./BalloonBurst";
@@ -17,10 +11,26 @@ import Balloons from "./Balloons";
 import Cat from "./Cat";
 import { BALLOONS, getAltitude, SPRITE_SIZE } from "./geometry";
 
-const ALTITUDE_SPRING = { damping: 9, stiffness: 60, mass: 1 };
-const SWAY_TIMING = { duration: 3600, easing: Easing.linear };
-const SWAY_DEGREES = 2.5;
-const SWAY_DISTANCE = 2.5;
+const ALTITUDE_TRANSITION = {
+  transitionDuration: 900,
+  transitionProperty: "transform",
+  transitionTimingFunction: OVERSHOOT_EASING,
+};
+
+const createSwayFrame = (rise, degrees) => ({
+  transform: [{ translateY: `${-rise}%` }, { rotate: `${degrees}deg` }],
+});
+
+const SWAY_ANIMATION = {
+  animationDuration: 3600,
+  animationIterationCount: "infinite",
+  animationName: css.keyframes({
+    from: createSwayFrame(0, -2.5),
+    "50%": createSwayFrame(2.5, 2.5),
+    to: createSwayFrame(0, -2.5),
+  }),
+  animationTimingFunction: "ease-in-out",
+};
 
 /** The cat under its balloons. It sinks as `balloonCount` falls, and sits down at 0. */
 const FloatingCat = ({
@@ -31,8 +41,6 @@ const FloatingCat = ({
   isPaused,
 }) => {
   const hasLanded = balloonCount === 0;
-  const altitude = useSharedValue(getAltitude(balloonCount));
-  const swayPhase = useSharedValue(0);
   // A continued game must not replay the last burst.
   const [initialState] = useState({ wordNumber, balloonCount });
   const hasBurst =
@@ -41,54 +49,35 @@ const FloatingCat = ({
       ? initialState.balloonCount
       : BALLOONS.length);
 
-  useEffect(() => {
-    altitude.set(withSpring(getAltitude(balloonCount), ALTITUDE_SPRING));
-  }, [altitude, balloonCount]);
-
-  useEffect(() => {
-    if (isPaused || hasLanded) {
-      return undefined;
-    }
-    swayPhase.set(0);
-    swayPhase.set(withRepeat(withTiming(2 * Math.PI, SWAY_TIMING), -1));
-    return () => cancelAnimation(swayPhase);
-  }, [swayPhase, isPaused, hasLanded]);
-
-  const motionStyle = useAnimatedStyle(() => {
-    const verticalOffset = SWAY_DISTANCE * Math.sin(2 * swayPhase.get());
-    return {
-      transform: [
-        { translateY: (verticalOffset - altitude.get()) * scale },
-        { rotate: `${SWAY_DEGREES * Math.sin(swayPhase.get())}deg` },
-      ],
-    };
-  });
+  const spriteStyle = {
+    height: SPRITE_SIZE.height * scale,
+    transform: [{ translateY: -getAltitude(balloonCount) * scale }],
+    width: SPRITE_SIZE.width * scale,
+  };
 
   return (
-    <Animated.View
-      style={[
-        styles.sprite,
-        {
-          height: SPRITE_SIZE.height * scale,
-          width: SPRITE_SIZE.width * scale,
-        },
-        motionStyle,
-      ]}
-    >
-      {!hasLanded && (
-        <PopOnChange value={wordNumber} fromScale={0.4}>
-          <Balloons count={balloonCount} scale={scale} />
-        </PopOnChange>
-      )}
-      <Cat expression={expression} isSeated={hasLanded} scale={scale} />
-      {hasBurst && (
-        <BalloonBurst
-          key={balloonCount}
-          balloon={BALLOONS[balloonCount]}
-          scale={scale}
-        />
-      )}
-    </Animated.View>
+    <MotionView style={[styles.sprite, spriteStyle, ALTITUDE_TRANSITION]}>
+      <MotionView
+        style={[
+          StyleSheet.absoluteFill,
+          !isPaused && !hasLanded && SWAY_ANIMATION,
+        ]}
+      >
+        {!hasLanded && (
+          <PopOnChange value={wordNumber} fromScale={0.4}>
+            <Balloons count={balloonCount} scale={scale} />
+          </PopOnChange>
+        )}
+        <Cat expression={expression} isSeated={hasLanded} scale={scale} />
+        {hasBurst && (
+          <BalloonBurst
+            key={balloonCount}
+            balloon={BALLOONS[balloonCount]}
+            scale={scale}
+          />
+        )}
+      </MotionView>
+    </MotionView>
   );
 };
 
@@ -96,4 +85,4 @@ const styles = StyleSheet.create({
   sprite: { alignSelf: "center", bottom: 0, position: "absolute" },
 });
 
-export default FloatingCat;
+export default memo(FloatingCat);

@@ -10,26 +10,23 @@ import { OUTLINE_WIDTH, RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
 import FloatingCat from "./FloatingCat";
-import { getBalloonCount } from "./game";
 import { MIN_SCENE_SIZE } from "./geometry";
 import { getBalloonsLabel } from "./messages";
 import Scenery from "./Scenery";
 
 const BALLOON_ICON_PATH =
   "M12 17c-4-1-6.5-4.5-6.5-8a6.5 6.5 0 0 1 13 0c0 3.5-2.5 7-6.5 8q-2 3 1 5.5";
-const END_EXPRESSIONS = { solved: "cheering", missed: "sleepy" };
 
-const getExpression = ({ status, answer, guessedLetters }) => {
-  if (status !== "playing") {
-    return END_EXPRESSIONS[status];
-  }
-  const lastLetter = guessedLetters.at(-1);
-  return !lastLetter || answer.includes(lastLetter) ? "happy" : "surprised";
-};
-
-const Scene = ({ G, width, height, fontScale, isPaused }) => {
+const Scene = ({
+  balloonCount,
+  wordNumber,
+  expression,
+  width,
+  height,
+  fontScale,
+  isPaused,
+}) => {
   const theme = useTheme();
-  const balloonCount = getBalloonCount(G);
   const scale = Math.min(
     width / MIN_SCENE_SIZE.width,
     height / MIN_SCENE_SIZE.height
@@ -47,8 +44,8 @@ const Scene = ({ G, width, height, fontScale, isPaused }) => {
       </Deferred>
       <FloatingCat
         balloonCount={balloonCount}
-        wordNumber={G.wordNumber}
-        expression={getExpression(G)}
+        wordNumber={wordNumber}
+        expression={expression}
         scale={scale}
         isPaused={isPaused}
       />

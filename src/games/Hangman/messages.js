@@ -1,9 +1,8 @@
-import { formatMessage } from "../../i18n";
+import { createScopedFormatter } from "../../i18n";
 
 import { getBalloonCount, getRevealedLetters, getWordPoints } from "./game";
 
-export const formatGameMessage = (key, values) =>
-  formatMessage(`games.hangman.${key}`, values);
+export const formatGameMessage = createScopedFormatter("games.hangman");
 
 export const getKeyLabel = (letter, state) =>
   formatGameMessage(`keyLabels.${state ?? "unused"}`, {

@@ -5,7 +5,7 @@ import Button from "../../components/Button";
 import HintButton from "../../components/HintButton";
 import { formatMessage } from "../../i18n";
 
-import { formatMazeMessage } from "./labels";
+import { formatGameMessage } from "./labels";
 
 const Controls = ({
   buttonSize,
@@ -30,8 +30,8 @@ const Controls = ({
         {...backProps}
       />
       <Button
-        label={formatMazeMessage("clear")}
-        aria-label={formatMazeMessage("clearLabel")}
+        label={formatGameMessage("clear")}
+        aria-label={formatGameMessage("clearLabel")}
         icon="restart"
         onPress={onClear}
         {...backProps}

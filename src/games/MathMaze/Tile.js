@@ -8,7 +8,7 @@ import { getCellFrame } from "../../engine/cellGeometry";
 import { getColumn, getRow } from "../../engine/grid";
 
 import Fish from "./Fish";
-import { formatCellDetails, formatMazeMessage, formatTile } from "./labels";
+import { formatCellDetails, formatGameMessage, formatTile } from "./labels";
 
 const OPERATOR_COLORS = {
   "+": COLORS.white,
@@ -27,7 +27,7 @@ const renderContent = (maze, cell, size) => {
   if (cell === maze.startCell) {
     return (
       <>
-        {renderText(formatMazeMessage("start"), size * 0.27)}
+        {renderText(formatGameMessage("start"), size * 0.27)}
         {renderText(maze.startTotal, size * 0.4)}
       </>
     );
@@ -36,7 +36,7 @@ const renderContent = (maze, cell, size) => {
     return (
       <>
         <Fish width={size * 0.62} />
-        {renderText(formatMazeMessage("exit"), size * 0.3)}
+        {renderText(formatGameMessage("exit"), size * 0.3)}
       </>
     );
   }
@@ -61,7 +61,7 @@ const Tile = ({ maze, cell, cellSize, status, mark, onSelect }) => {
       };
   return (
     <GestureCell
-      label={formatMazeMessage("cells.label", {
+      label={formatGameMessage("cells.label", {
         row: getRow(maze, cell) + 1,
         column: getColumn(maze, cell) + 1,
         details: formatCellDetails(maze, cell, status, mark),

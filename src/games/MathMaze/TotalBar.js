@@ -6,16 +6,16 @@ import { COLORS } from "../../constants/colors";
 import { useTheme } from "../../hooks/useTheme";
 
 import Fish from "./Fish";
-import { formatMazeMessage, formatOperator, formatTotal } from "./labels";
+import { formatGameMessage, formatOperator, formatTotal } from "./labels";
 import { getTotal, parseTile } from "./maze";
 
 const formatCaption = (maze, path) => {
   const tile = maze.tiles[path.at(-1)];
   if (tile === "") {
-    return formatMazeMessage("total");
+    return formatGameMessage("total");
   }
   const { operator, operand } = parseTile(tile);
-  return formatMazeMessage("equation", {
+  return formatGameMessage("equation", {
     total: formatTotal(getTotal(maze, path.slice(0, -1))),
     operator: formatOperator(operator),
     operand,
@@ -33,7 +33,7 @@ const TotalBar = ({ maze, path, height }) => {
     <View
       accessible
       role="img"
-      aria-label={formatMazeMessage("statusLabel", { total, target })}
+      aria-label={formatGameMessage("statusLabel", { total, target })}
       style={[styles.bar, { backgroundColor: theme.card, height }]}
     >
       <View style={styles.section}>
@@ -47,7 +47,7 @@ const TotalBar = ({ maze, path, height }) => {
       <View style={[styles.section, styles.target]}>
         <Fish width={height * 0.62} />
         <Text variant="display" size={captionSize} color={COLORS.textPrimary}>
-          {formatMazeMessage("target")}
+          {formatGameMessage("target")}
         </Text>
         <Text variant="display" size={numberSize} color={COLORS.textPrimary}>
           {target}

@@ -1,15 +1,14 @@
 import { DIRECTIONS, getOffsetCellIndex } from "../../engine/grid";
-import { formatMessage } from "../../i18n";
+import { createScopedFormatter } from "../../i18n";
 
 import { hasWall, parseTile } from "./maze";
 
-export const formatMazeMessage = (key, values) =>
-  formatMessage(`games.mathmaze.${key}`, values);
+export const formatGameMessage = createScopedFormatter("games.mathmaze");
 
 // Texts without placeholders are read once, since every tile needs several.
-const OPERATORS = formatMazeMessage("operators");
-const OPERATOR_NAMES = formatMazeMessage("operatorNames");
-const CELL_TEXTS = formatMazeMessage("cells");
+const OPERATORS = formatGameMessage("operators");
+const OPERATOR_NAMES = formatGameMessage("operatorNames");
+const CELL_TEXTS = formatGameMessage("cells");
 
 export const formatOperator = (operator) => OPERATORS[operator];
 
@@ -25,10 +24,10 @@ const formatContent = (maze, cell) => {
   if (maze.tiles[cell] === "") {
     const { startTotal, target } = maze;
     const key = cell === maze.startCell ? "cells.start" : "cells.exit";
-    return formatMazeMessage(key, { startTotal, target });
+    return formatGameMessage(key, { startTotal, target });
   }
   const { operator, operand } = parseTile(maze.tiles[cell]);
-  return formatMazeMessage("cells.tile", {
+  return formatGameMessage("cells.tile", {
     operator: OPERATOR_NAMES[operator],
     operand,
   });

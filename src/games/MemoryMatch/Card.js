@@ -1,77 +1,11 @@
-import { memo, useEffect, useMemo } from "react";
+import { memo } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withSequence,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
 
-import Deferred from "../../components/Deferred";
 import { formatMessage } from "../../i18n";
 
-import CardBacks, { RADIUS_RATIO } from "./CardBacks";
-import { CardFront, OwnerBadge } from "./CardFaces";
-
-const FLIP_TIMING = { duration: 260, easing: Easing.out(Easing.quad) };
-const MATCH_SCALE = 1.14;
-const MATCH_SPRING = { damping: 9, stiffness: 260, mass: 0.6 };
-
-const FlippingCard = ({
-  pictureId,
-  isFaceUp,
-  isMatched,
-  width,
-  height,
-  children,
-}) => {
-  const boxes = useMemo(
-    () => [{ left: 0, top: 0, width, height, padding: 0 }],
-    [width, height]
-  );
-  const flipProgress = useSharedValue(0);
-  const scale = useSharedValue(1);
-  useEffect(() => {
-    flipProgress.set(withTiming(isFaceUp ? 1 : 0, FLIP_TIMING));
-  }, [flipProgress, isFaceUp]);
-  useEffect(() => {
-    if (isMatched) {
-      const pulse = withSequence(
-        withTiming(MATCH_SCALE, { duration: 110 }),
-        withSpring(1, MATCH_SPRING)
-      );
-      scale.set(withDelay(FLIP_TIMING.duration / 2, pulse));
-    }
-  }, [scale, isMatched]);
-
-  const flipStyle = useAnimatedStyle(() => {
-    const angle = Math.PI * flipProgress.get();
-    return {
-      transform: [
-        { scale: scale.get() + 0.1 * Math.sin(angle) },
-        { scaleX: Math.abs(Math.cos(angle)) },
-      ],
-    };
-  });
-  const frontStyle = useAnimatedStyle(() => ({
-    opacity: flipProgress.get() > 0.5 ? 1 : 0,
-  }));
-
-  return (
-    <Animated.View style={[styles.content, flipStyle]}>
-      <CardBacks boxes={boxes} width={width} height={height} />
-      <Animated.View style={[StyleSheet.absoluteFill, frontStyle]}>
-        <Deferred isMountDeferred>
-          <CardFront pictureId={pictureId} width={width} />
-          {children}
-        </Deferred>
-      </Animated.View>
-    </Animated.View>
-  );
-};
+import { RADIUS_RATIO } from "./CardBacks";
+import { OwnerBadge } from "./CardFaces";
+import FlippingCard from "./FlippingCard";
 
 const getLabelKey = (isFaceUp, isMatched, isSolo) => {
   if (isMatched) {
@@ -108,6 +42,7 @@ const Card = ({
     <Pressable
       role="button"
       aria-label={label}
+      android_disableSound
       disabled={isMatched}
       onPress={() => onFlip(cardIndex)}
       style={({ pressed }) => [
@@ -140,7 +75,6 @@ const Card = ({
 const styles = StyleSheet.create({
   card: { position: "absolute" },
   pressed: { backgroundColor: "#FFFFFF66" },
-  content: { flex: 1 },
   badge: { position: "absolute", right: -3, top: -3 },
 });
 

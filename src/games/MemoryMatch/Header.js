@@ -12,7 +12,7 @@ import StatusMessage, {
 } from "../../components/StatusMessage";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
-import { formatMessage } from "../../i18n";
+import { createScopedFormatter, formatMessage } from "../../i18n";
 
 import { OwnerBadge } from "./CardFaces";
 import { countPairs, countRemainingPairs, isMismatchShown } from "./game";
@@ -22,28 +22,31 @@ const MAX_STAR_SIZE = 30;
 export const getHeaderHeight = (isSolo) =>
   STATUS_MESSAGE_HEIGHT + (isSolo ? MAX_STAR_SIZE : PLAYER_BADGES_HEIGHT);
 
-const formatText = (key, values) =>
-  formatMessage(`games.memorymatch.${key}`, values);
+const formatGameMessage = createScopedFormatter("games.memorymatch");
 
 const getStatusMessage = (G, ctx, isSolo) => {
   const count = countRemainingPairs(G);
   const number = ctx.playOrderPos + 1;
   if (count === 0) {
-    return formatText("allFound");
+    return formatGameMessage("allFound");
   }
   if (G.faceUpIndexes.length > 0) {
     const { pictureId } = G.cards[G.faceUpIndexes.at(-1)];
-    return formatText(isMismatchShown(G) ? "mismatch" : "firstCard", {
-      name: formatText(`pictures.${pictureId}`),
+    return formatGameMessage(isMismatchShown(G) ? "mismatch" : "firstCard", {
+      name: formatGameMessage(`pictures.${pictureId}`),
     });
   }
   if (!isSolo) {
-    return formatText(G.matchStreak > 0 ? "extraTurn" : "turn", { number });
+    return formatGameMessage(G.matchStreak > 0 ? "extraTurn" : "turn", {
+      number,
+    });
   }
   if (G.score === 0) {
-    return formatText("prompt");
+    return formatGameMessage("prompt");
   }
-  return formatText(G.matchStreak > 0 ? "match" : "remaining", { count });
+  return formatGameMessage(G.matchStreak > 0 ? "match" : "remaining", {
+    count,
+  });
 };
 
 /** A star for each pair found and a dot for each pair left. */
@@ -64,7 +67,7 @@ const PairProgress = memo(function PairProgress({
     <View
       accessible
       role="img"
-      aria-label={formatText("progress", { foundCount, pairCount })}
+      aria-label={formatGameMessage("progress", { foundCount, pairCount })}
       style={styles.progress}
     >
       {listIndexes(pairCount).map((index) => {
@@ -95,12 +98,14 @@ const Header = ({ G, ctx, isSolo, width }) => (
         activeIndex={ctx.playOrderPos}
         players={[0, 1].map((index) => ({
           name: formatMessage("common.playerNumber", { number: index + 1 }),
-          caption: formatText("pairCount", { count: countPairs(G, index) }),
+          caption: formatGameMessage("pairCount", {
+            count: countPairs(G, index),
+          }),
           emblem: <OwnerBadge playerIndex={index} size={PLAYER_EMBLEM_SIZE} />,
         }))}
       />
     )}
-    <StatusMessage message={getStatusMessage(G, ctx, isSolo)} isEmphasized />
+    <StatusMessage message={getStatusMessage(G, ctx, isSolo)} />
   </View>
 );
 

@@ -33,8 +33,12 @@ const CellButton = memo(function CellButton({
           : label
       }
       onActivate={() => onTap(cell)}
-      longPressLabel={value === null ? TOGGLE_FLAG_LABEL : undefined}
-      onLongPress={() => onHold(cell)}
+      longPress={
+        value === null && {
+          label: TOGGLE_FLAG_LABEL,
+          onActivate: () => onHold(cell),
+        }
+      }
       style={getCellFrame(grid, cell, cellSize)}
     />
   );

@@ -14,6 +14,18 @@ import { Ball } from "./drawings";
 import { BALLS_PER_GAME } from "./game";
 import { Drawing } from "./Sprite";
 
+const BallIcon = memo(function BallIcon({ isLeft, size }) {
+  return (
+    <Drawing radius={6} size={size}>
+      {isLeft ? (
+        <Ball />
+      ) : (
+        <Circle r={4} stroke={COLORS.gray} strokeWidth={1} />
+      )}
+    </Drawing>
+  );
+});
+
 /** The message line and the balls that are left, in a panel `height` points high. */
 const Display = ({ status, height }) => {
   const { messageName, ballNumber, multiplier } = status;
@@ -43,13 +55,11 @@ const Display = ({ status, height }) => {
       </PopOnChange>
       <View accessible role="img" aria-label={ballLabel} style={styles.balls}>
         {listIndexes(BALLS_PER_GAME).map((index) => (
-          <Drawing key={index} radius={6} size={height * 0.38}>
-            {index < ballsLeft ? (
-              <Ball />
-            ) : (
-              <Circle r={4} stroke={COLORS.gray} strokeWidth={1} />
-            )}
-          </Drawing>
+          <BallIcon
+            key={index}
+            isLeft={index < ballsLeft}
+            size={height * 0.38}
+          />
         ))}
       </View>
     </Panel>

@@ -1,14 +1,11 @@
-import { useEffect } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from "react-native-reanimated";
+import { css, interpolate } from "react-native-reanimated";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
 import CatFace from "../../components/CatFace";
+import MotionView from "../../components/MotionView";
+import { OVERSHOOT_EASING } from "../../components/MotionView/pop";
 import { COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 
@@ -25,7 +22,13 @@ const GAUGE_TIMES_MS = [
     .reverse(),
   150,
 ];
-const NEEDLE_SPRING = { damping: 11, stiffness: 130, mass: 0.7 };
+const NEEDLE_ANIMATION = {
+  animationDuration: 600,
+  animationName: css.keyframes({
+    from: { transform: [{ rotate: `${GAUGE_START_DEGREES}deg` }] },
+  }),
+  animationTimingFunction: OVERSHOOT_EASING,
+};
 
 /** Formats the point at `degrees` clockwise from the top. */
 export const formatPolarPoint = (radius, degrees) => {
@@ -179,30 +182,23 @@ const Layer = ({ children }) => (
 );
 
 const Needle = ({ reactionMs }) => {
-  const degrees = useSharedValue(GAUGE_START_DEGREES);
-  useEffect(() => {
-    const sectorCount = interpolate(
-      -reactionMs,
-      GAUGE_TIMES_MS.map((timeMs) => -timeMs),
-      listIndexes(GAUGE_TIMES_MS.length),
-      "clamp"
-    );
-    degrees.set(
-      withSpring(
-        GAUGE_START_DEGREES + SECTOR_DEGREES * sectorCount,
-        NEEDLE_SPRING
-      )
-    );
-  }, [degrees, reactionMs]);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${degrees.get()}deg` }],
-  }));
+  const sectorCount = interpolate(
+    -reactionMs,
+    GAUGE_TIMES_MS.map((timeMs) => -timeMs),
+    listIndexes(GAUGE_TIMES_MS.length),
+    "clamp"
+  );
+  const degrees = GAUGE_START_DEGREES + SECTOR_DEGREES * sectorCount;
+  const style = {
+    ...NEEDLE_ANIMATION,
+    transform: [{ rotate: `${degrees}deg` }],
+  };
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, style]}>
+    <MotionView style={[StyleSheet.absoluteFill, style]}>
       <Layer>
         <Path d="M-6 0L0-41L6 0z" fill={COLORS.cobalt} strokeWidth={1.8} />
       </Layer>
-    </Animated.View>
+    </MotionView>
   );
 };
 
@@ -224,4 +220,4 @@ const Emblem = ({ name, size, expression, reactionMs }) => {
   );
 };
 
-export default Emblem;
+export default memo(Emblem);

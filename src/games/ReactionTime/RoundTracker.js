@@ -8,7 +8,7 @@ import Text from "../../components/Text";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 import { listIndexes } from "../../engine/grid";
 import { useTheme } from "../../hooks/useTheme";
-import { formatMessage } from "../../i18n";
+import { createScopedFormatter, formatMessage } from "../../i18n";
 
 import {
   isRoundWinner,
@@ -19,8 +19,7 @@ import {
 
 const CHIP_HEIGHT_RATIO = 0.56;
 
-const formatText = (key, values) =>
-  formatMessage(`games.reactiontime.tracker.${key}`, values);
+const formatGameMessage = createScopedFormatter("games.reactiontime.tracker");
 
 const RoundChip = ({ number, times, playerIndex, isCurrent, height }) => {
   const theme = useTheme();
@@ -30,7 +29,7 @@ const RoundChip = ({ number, times, playerIndex, isCurrent, height }) => {
       <View
         accessible
         role="img"
-        aria-label={formatText("emptyRound", { number })}
+        aria-label={formatGameMessage("emptyRound", { number })}
         style={[
           styles.chip,
           { height, backgroundColor: theme.translucentCard },
@@ -51,7 +50,7 @@ const RoundChip = ({ number, times, playerIndex, isCurrent, height }) => {
       <Panel
         accessible
         role="img"
-        aria-label={formatText(isWon ? "wonRound" : "round", {
+        aria-label={formatGameMessage(isWon ? "wonRound" : "round", {
           number,
           milliseconds,
         })}
@@ -82,14 +81,14 @@ const FalseStartMarks = ({ count, fontSize }) => {
     <View
       accessible
       role="img"
-      aria-label={formatText("falseStartCount", {
+      aria-label={formatGameMessage("falseStartCount", {
         count,
         limit: MAX_FALSE_STARTS,
       })}
       style={styles.marks}
     >
       <Text size={fontSize} isSecondary>
-        {formatText("falseStarts")}
+        {formatGameMessage("falseStarts")}
       </Text>
       {listIndexes(MAX_FALSE_STARTS).map((index) =>
         index < count ? (
@@ -122,7 +121,7 @@ const RoundTracker = ({ status, playerIndex, height }) => {
         <Text variant="display" size={fontSize + 3}>
           {falseStartCounts.length === 2
             ? formatMessage("common.playerNumber", { number: playerIndex + 1 })
-            : formatText("progress", {
+            : formatGameMessage("progress", {
                 number: currentIndex + 1,
                 total: ROUND_COUNT,
               })}

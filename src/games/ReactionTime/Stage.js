@@ -5,6 +5,7 @@ import Svg, { Path } from "react-native-svg";
 import { scheduleOnUI } from "react-native-worklets";
 
 import Deferred from "../../components/Deferred";
+import { getActivationProps } from "../../components/GestureCell/activation";
 import Panel from "../../components/Panel";
 import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
@@ -132,8 +133,7 @@ const Stage = ({ state, status, playerIndex, width, height, onTap }) => {
     <Panel
       accessible
       role="button"
-      accessibilityActions={[{ name: "activate" }]}
-      onAccessibilityAction={() => scheduleOnUI(onTap, playerIndex)}
+      {...getActivationProps(() => scheduleOnUI(onTap, playerIndex))}
       color={theme.getTint(appearance.color)}
       style={[styles.stage, size]}
     >

@@ -1,5 +1,5 @@
 import { COLORS } from "../../constants/colors";
-import { formatMessage, formatScore } from "../../i18n";
+import { createScopedFormatter, formatScore } from "../../i18n";
 
 import { isRoundWinner, MAX_FALSE_STARTS, TIMEOUT_MS } from "./game";
 
@@ -21,16 +21,15 @@ export const RATINGS = [
   },
 ];
 
-const formatText = (key, values) =>
-  formatMessage(`games.reactiontime.${key}`, values);
+const formatGameMessage = createScopedFormatter("games.reactiontime");
 
 const getDuelVerdict = (times, playerIndex) => {
   if (isRoundWinner(times, playerIndex)) {
-    return { caption: formatText("duel.won"), expression: "cheering" };
+    return { caption: formatGameMessage("duel.won"), expression: "cheering" };
   }
   return isRoundWinner(times, 1 - playerIndex)
-    ? { caption: formatText("duel.lost"), expression: "sad" }
-    : { caption: formatText("duel.tied"), expression: "curious" };
+    ? { caption: formatGameMessage("duel.lost"), expression: "sad" }
+    : { caption: formatGameMessage("duel.tied"), expression: "curious" };
 };
 
 const getResultAppearance = (times, playerIndex) => {
@@ -42,9 +41,9 @@ const getResultAppearance = (times, playerIndex) => {
     reactionMs,
     title:
       reactionMs === TIMEOUT_MS
-        ? formatText("tooSlow")
+        ? formatGameMessage("tooSlow")
         : formatScore("milliseconds", reactionMs),
-    caption: formatText(`ratings.${rating.name}`),
+    caption: formatGameMessage(`ratings.${rating.name}`),
     expression: rating.expression,
     ...(times.length === 2 && getDuelVerdict(times, playerIndex)),
   };
@@ -57,10 +56,10 @@ const getFalseStartAppearance = (status, playerIndex) => {
   return {
     emblem: "triangle",
     color: isOffender ? COLORS.orange : COLORS.blue,
-    title: formatText(`falseStart.${isOffender ? cause : "opponent"}`),
+    title: formatGameMessage(`falseStart.${isOffender ? cause : "opponent"}`),
     caption: isOffender
-      ? formatText("falseStart.remaining", { count })
-      : formatText("falseStart.opponentCaption"),
+      ? formatGameMessage("falseStart.remaining", { count })
+      : formatGameMessage("falseStart.opponentCaption"),
     expression: isOffender ? "dizzy" : "curious",
   };
 };
@@ -77,8 +76,8 @@ export const getAppearance = (status, playerIndex) => {
   return {
     emblem: isReady ? "stopwatch" : "octagon",
     color: isReady ? COLORS.teal : COLORS.coral,
-    title: formatText(isReady ? "ready" : "wait"),
-    caption: formatText("instruction"),
+    title: formatGameMessage(isReady ? "ready" : "wait"),
+    caption: formatGameMessage("instruction"),
     expression: isReady ? "happy" : "curious",
   };
 };

@@ -11,11 +11,12 @@ import Text from "../../components/Text";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 import { listIndexes } from "../../engine/grid";
+import { formatPlayerName } from "../../engine/labels";
 import { useTheme } from "../../hooks/useTheme";
 
 import Arm from "./Arm";
 import { WINS_PER_MATCH } from "./game";
-import { formatBanner, formatGameMessage, formatPlayerName } from "./messages";
+import { formatBanner, formatGameMessage } from "./messages";
 import { getWinnerNumber } from "./rules";
 
 // The arena's size at a `scale` of 1, and the height of the stars and the banner in it.
@@ -78,7 +79,7 @@ const Arena = ({ G, isSolo, width, height }) => {
       shape={isRevealed ? G.picks[index] : "rock"}
       color={PLAYER_COLORS[index]}
       poseName={getPoseName(index + 1, winnerNumber)}
-      beatIndex={G.phase === "countdown" ? G.beatIndex : null}
+      isPumping={G.phase === "countdown"}
       isMirrored={index === 1}
       x={(width - 2 * OUTLINE_WIDTH) * xFraction}
       y={height - stageHeight * 0.55}

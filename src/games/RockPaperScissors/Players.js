@@ -8,10 +8,8 @@ import PlayerBadges, {
   PLAYER_EMBLEM_SIZE,
 } from "../../components/PlayerBadges";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
+import { formatPlayerName } from "../../engine/labels";
 import { formatMessage } from "../../i18n";
-
-import { formatPlayerName } from "./messages";
-import { getWinnerNumber } from "./rules";
 
 // Narrower than the usual emblem, so that "Computer" fits on a 320 pt screen.
 const CAT_SIZE = 30;
@@ -31,13 +29,12 @@ const Emblem = memo(function Emblem({ color, catExpression }) {
   );
 });
 
-const Players = ({ G, isSolo }) => {
-  const winnerNumber = G.phase === "reveal" ? getWinnerNumber(G.picks) : null;
+const Players = ({ phase, roundWins, winnerNumber, isSolo }) => {
   const computerExpression = COMPUTER_EXPRESSIONS[winnerNumber] ?? "happy";
   return (
     <PlayerBadges
-      activeIndex={winnerNumber ? winnerNumber - 1 : ACTIVE_INDEXES[G.phase]}
-      players={G.roundWins.map((count, index) => ({
+      activeIndex={winnerNumber ? winnerNumber - 1 : ACTIVE_INDEXES[phase]}
+      players={roundWins.map((count, index) => ({
         name: formatPlayerName(index + 1, isSolo),
         caption: formatMessage("common.winCount", { count }),
         emblem: (
@@ -63,4 +60,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Players;
+export default memo(Players);

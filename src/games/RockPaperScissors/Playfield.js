@@ -1,8 +1,7 @@
 import { useRef } from "react";
-import { View } from "react-native";
 
 import Button from "../../components/Button";
-import Deferred from "../../components/Deferred";
+import DoubleTapGuard from "../../components/DoubleTapGuard";
 import FloatingLabels from "../../components/FloatingLabels";
 import { PLAYER_BADGES_HEIGHT } from "../../components/PlayerBadges";
 import { COLORS, PLAYER_COLORS } from "../../constants/colors";
@@ -10,7 +9,6 @@ import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useFeedback } from "../../hooks/useFeedback";
 import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 import { useStableCallback } from "../../hooks/useStableCallback";
@@ -49,8 +47,6 @@ const Playfield = (props) => {
   const labelsRef = useRef(null);
   const { mode } = props.options;
   const isSolo = mode === "solo";
-  // For two players the shapes and the step button replace each other under the finger.
-  const guardStyle = useDoubleTapGuard(isSolo ? null : G.phase);
   const layout = getPlayfieldLayout(props.size, {
     headerHeight: PLAYER_BADGES_HEIGHT,
     controlsHeight: Math.round(props.size.height * CONTROLS_HEIGHT_FRACTION),
@@ -122,14 +118,18 @@ const Playfield = (props) => {
     <PlayfieldLayout
       layout={layout}
       header={
-        <Deferred>
-          <Players G={G} isSolo={isSolo} />
-        </Deferred>
+        <Players
+          phase={G.phase}
+          roundWins={G.roundWins}
+          winnerNumber={G.phase === "reveal" ? getWinnerNumber(G.picks) : null}
+          isSolo={isSolo}
+        />
       }
       controls={
-        <View collapsable={false} style={guardStyle}>
+        // For two players the shapes and the step button replace each other under the finger.
+        <DoubleTapGuard value={isSolo ? null : G.phase}>
           {controls}
-        </View>
+        </DoubleTapGuard>
       }
     >
       <Arena

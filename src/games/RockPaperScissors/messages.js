@@ -1,15 +1,11 @@
-import { formatMessage } from "../../i18n";
+import { createScopedFormatter } from "../../i18n";
 
 import { isMatchOver } from "./game";
 import { getWinnerNumber, SHAPES } from "./rules";
 
-export const formatGameMessage = (key, values) =>
-  formatMessage(`games.rockpaperscissors.${key}`, values);
-
-export const formatPlayerName = (number, isSolo) =>
-  isSolo
-    ? formatMessage(number === 1 ? "common.you" : "common.computer")
-    : formatMessage("common.playerNumber", { number });
+export const formatGameMessage = createScopedFormatter(
+  "games.rockpaperscissors"
+);
 
 const formatRevealBanner = (G, isSolo) => {
   const number = getWinnerNumber(G.picks);

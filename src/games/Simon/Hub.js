@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import Svg from "react-native-svg";
 
 import CatFace, { CAT_FACE_VIEW_BOX } from "../../components/CatFace";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
 
@@ -16,8 +16,9 @@ const PHASE_EXPRESSIONS = {
 
 /** The cat between the pads, whose expression follows `phase`. */
 const Hub = ({ phase, size, rimColor }) => (
-  <PopIn
-    key={phase}
+  <PopOnChange
+    value={phase}
+    isMountAnimated
     fromScale={0.8}
     style={[
       styles.hub,
@@ -32,7 +33,7 @@ const Hub = ({ phase, size, rimColor }) => (
     <Svg width={size * 0.74} height={size * 0.74} viewBox={CAT_FACE_VIEW_BOX}>
       <CatFace expression={PHASE_EXPRESSIONS[phase]} />
     </Svg>
-  </PopIn>
+  </PopOnChange>
 );
 
 const styles = StyleSheet.create({

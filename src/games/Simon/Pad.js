@@ -50,51 +50,53 @@ const Pad = ({ state, index, size, isEnabled, isWrong, onTap }) => {
   const bevelHeight = Math.round(size * 0.05);
   return (
     <GestureDetector gesture={gesture}>
-      <GestureCell
-        label={formatMessage(`games.simon.pads.${name}`)}
-        aria-disabled={!isEnabled}
-        onActivate={handleTouchDown}
-        style={styles.target}
-      >
-        <Animated.View style={[styles.layers, pressStyle]}>
-          <View
-            style={[
-              styles.face,
-              shapeStyle,
-              {
-                backgroundColor: isWrong ? COLORS.gray : color,
-                boxShadow: `inset 0 ${-bevelHeight}px 0 #241F3A24, inset 0 ${bevelHeight / 2}px 0 #FFFFFF8C`,
-              },
-            ]}
-          >
-            <PadSymbol
-              path={symbolPath}
-              size={size * 0.8}
-              appearance={isWrong ? "wrong" : "unlit"}
-              fill={isWrong ? COLORS.gray : color}
-            />
-          </View>
-          <Animated.View
-            testID={`light-${name}`}
-            style={[
-              styles.face,
-              shapeStyle,
-              {
-                backgroundColor: mixColors(color, COLORS.white, 0.45),
-                boxShadow: `0 0 0 ${bevelHeight * 0.9}px ${COLORS.white}, 0 0 ${bevelHeight * 3}px ${bevelHeight}px ${color}`,
-              },
-              lightStyle,
-            ]}
-          >
-            <PadSymbol
-              path={symbolPath}
-              size={size * 0.94}
-              appearance="lit"
-              fill={color}
-            />
+      <View collapsable={false} style={styles.target}>
+        <GestureCell
+          aria-disabled={!isEnabled}
+          label={formatMessage(`games.simon.pads.${name}`)}
+          onActivate={handleTouchDown}
+          style={styles.target}
+        >
+          <Animated.View style={[styles.layers, pressStyle]}>
+            <View
+              style={[
+                styles.face,
+                shapeStyle,
+                {
+                  backgroundColor: isWrong ? COLORS.gray : color,
+                  boxShadow: `inset 0 ${-bevelHeight}px 0 #241F3A24, inset 0 ${bevelHeight / 2}px 0 #FFFFFF8C`,
+                },
+              ]}
+            >
+              <PadSymbol
+                path={symbolPath}
+                size={size * 0.8}
+                appearance={isWrong ? "wrong" : "unlit"}
+                fill={isWrong ? COLORS.gray : color}
+              />
+            </View>
+            <Animated.View
+              testID={`light-${name}`}
+              style={[
+                styles.face,
+                shapeStyle,
+                {
+                  backgroundColor: mixColors(color, COLORS.white, 0.45),
+                  boxShadow: `0 0 0 ${bevelHeight * 0.9}px ${COLORS.white}, 0 0 ${bevelHeight * 3}px ${bevelHeight}px ${color}`,
+                },
+                lightStyle,
+              ]}
+            >
+              <PadSymbol
+                path={symbolPath}
+                size={size * 0.94}
+                appearance="lit"
+                fill={color}
+              />
+            </Animated.View>
           </Animated.View>
-        </Animated.View>
-      </GestureCell>
+        </GestureCell>
+      </View>
     </GestureDetector>
   );
 };

@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 
 import Icon from "../../components/Icon";
 import Panel from "../../components/Panel";
-import PopIn from "../../components/PopIn";
+import PopOnChange from "../../components/PopOnChange";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -28,7 +28,7 @@ const PhaseBanner = ({ phase, height }) => {
   const iconSize = height * 0.56;
   useAnnouncement(message);
   return (
-    <PopIn key={phase} fromScale={0.85} style={styles.container}>
+    <PopOnChange value={phase} fromScale={0.85} style={styles.container}>
       <Panel
         color={color}
         style={[styles.banner, { height, borderRadius: height / 2 }]}
@@ -50,7 +50,7 @@ const PhaseBanner = ({ phase, height }) => {
           {message}
         </Text>
       </Panel>
-    </PopIn>
+    </PopOnChange>
   );
 };
 

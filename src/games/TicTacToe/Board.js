@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, useMemo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import Deferred from "../../components/Deferred";
 import GestureCell from "../../components/GestureCell";
 
 import { CELL_PITCH, getCellSquare, VIEW_WIDTH } from "./geometry";
@@ -25,14 +26,18 @@ const Cell = memo(function Cell({
   );
   const markCell = () => onMove(cell);
   return (
-    <GestureCell
-      label={label}
-      aria-disabled={isDisabled}
-      onActivate={markCell}
+    <View
       onStartShouldSetResponder={() => true}
       onResponderGrant={markCell}
       style={getCellSquare(cell, CELL_PITCH, scale)}
-    />
+    >
+      <GestureCell
+        label={label}
+        aria-disabled={isDisabled}
+        onActivate={markCell}
+        style={styles.cell}
+      />
+    </View>
   );
 });
 
@@ -66,8 +71,8 @@ const Board = ({
   const winningCells = outcome?.winningCells ?? [];
 
   // Only the tray and the marks render before the frame that answers a touch.
-  const scenery = useDeferredValue(
-    <>
+  const scenery = (
+    <Deferred isMountDeferred>
       <TileDecorations board={board} winningCells={winningCells} />
       <Shelf
         roundNumber={roundNumber}
@@ -90,8 +95,7 @@ const Board = ({
           onMove={onMove}
         />
       ))}
-    </>,
-    null
+    </Deferred>
   );
 
   return (
@@ -117,6 +121,7 @@ const Board = ({
 };
 
 const styles = StyleSheet.create({
+  cell: { flex: 1 },
   marks: { inset: 0, pointerEvents: "none", position: "absolute" },
 });
 

@@ -1,4 +1,4 @@
-import { getColumn, getRow } from "../../engine/grid";
+import { formatCellPosition } from "../../engine/labels";
 import { formatMessage } from "../../i18n";
 
 import { GRID } from "./rules";
@@ -8,10 +8,7 @@ export const getPieceName = (playerNumber) =>
 
 export const getCellLabel = (cell, value, isWinning) =>
   formatMessage(`games.tictactoe.${isWinning ? "winningCell" : "cell"}`, {
-    position: formatMessage("common.cellPosition", {
-      row: getRow(GRID, cell) + 1,
-      column: getColumn(GRID, cell) + 1,
-    }),
+    position: formatCellPosition(GRID, cell),
     content: value
       ? getPieceName(value)
       : formatMessage("games.tictactoe.empty"),

@@ -14,27 +14,35 @@ export const HOST_HEIGHT = 98;
 const CAT_WIDTH = 82;
 const TAIL_SIZE = 16;
 
-const HostCat = ({ expression, hasCrown, scale }) => (
-  <Svg
-    width={CAT_WIDTH * scale}
-    height={HOST_HEIGHT * scale}
-    viewBox="-40 -40 82 98"
-  >
-    <G stroke={COLORS.outline} strokeWidth={3} strokeLinejoin="round">
-      <Path d="M-27 62Q-29 24 0 20Q29 24 27 62z" fill={COLORS.cobalt} />
-      <Path d="M-12 23L0 54L12 23z" fill={COLORS.white} strokeWidth={2.4} />
-      <CatFace expression={expression} hasCrown={hasCrown} />
-      <Path
-        d="M0 33l-12-6v12zl12-6v12z"
-        fill={COLORS.coral}
-        strokeWidth={2.4}
-      />
-      <Path d="M25 36l4-1l6 21l-4 1z" fill={COLORS.outline} />
-      <Circle cx={26} cy={31} r={7} fill={COLORS.gray} strokeWidth={2.6} />
-      <Circle cx={31} cy={48} r={6.5} fill={COLORS.orange} strokeWidth={2.6} />
-    </G>
-  </Svg>
-);
+const HostCat = memo(function HostCat({ expression, hasCrown, scale }) {
+  return (
+    <Svg
+      width={CAT_WIDTH * scale}
+      height={HOST_HEIGHT * scale}
+      viewBox="-40 -40 82 98"
+    >
+      <G stroke={COLORS.outline} strokeWidth={3} strokeLinejoin="round">
+        <Path d="M-27 62Q-29 24 0 20Q29 24 27 62z" fill={COLORS.cobalt} />
+        <Path d="M-12 23L0 54L12 23z" fill={COLORS.white} strokeWidth={2.4} />
+        <CatFace expression={expression} hasCrown={hasCrown} />
+        <Path
+          d="M0 33l-12-6v12zl12-6v12z"
+          fill={COLORS.coral}
+          strokeWidth={2.4}
+        />
+        <Path d="M25 36l4-1l6 21l-4 1z" fill={COLORS.outline} />
+        <Circle cx={26} cy={31} r={7} fill={COLORS.gray} strokeWidth={2.6} />
+        <Circle
+          cx={31}
+          cy={48}
+          r={6.5}
+          fill={COLORS.orange}
+          strokeWidth={2.6}
+        />
+      </G>
+    </Svg>
+  );
+});
 
 /** The mascot as the quiz host, with a speech bubble. */
 const Host = ({ title, detail, expression, hasCrown, scale }) => {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import Icon from "../../components/Icon";
-import Key from "../../components/Key";
 import Text from "../../components/Text";
+import TouchDownKey from "../../components/TouchDownKey";
 import { COLORS } from "../../constants/colors";
 
 import { formatGameMessage } from "./messages";
@@ -16,7 +16,7 @@ const KEY_ROWS = [
 ];
 const COMMAND_COLORS = { backspace: COLORS.coral, minus: COLORS.blue };
 
-const KeyFace = ({ name, size }) => {
+const KeyFace = memo(function KeyFace({ name, size }) {
   if (name === "backspace") {
     return <Icon name="backspace" size={size} />;
   }
@@ -37,7 +37,7 @@ const KeyFace = ({ name, size }) => {
       {name}
     </Text>
   );
-};
+});
 
 /** Calls `onKeyPress` with a digit, "minus" or "backspace". */
 const Keypad = ({ scale, isDisabled, onKeyPress }) => (
@@ -45,18 +45,18 @@ const Keypad = ({ scale, isDisabled, onKeyPress }) => (
     {KEY_ROWS.map((names) => (
       <View key={names[0]} style={[styles.row, { gap: 6 * scale }]}>
         {names.map((name) => (
-          <Key
+          <TouchDownKey
             key={name}
             label={
               name in COMMAND_COLORS ? formatGameMessage(`keys.${name}`) : name
             }
             color={COMMAND_COLORS[name]}
             isDisabled={isDisabled}
-            onPress={() => onKeyPress(name)}
+            onActivate={() => onKeyPress(name)}
             style={styles.key}
           >
             <KeyFace name={name} size={24 * scale} />
-          </Key>
+          </TouchDownKey>
         ))}
       </View>
     ))}

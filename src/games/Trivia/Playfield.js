@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import Button from "../../components/Button";
+import DoubleTapGuard from "../../components/DoubleTapGuard";
 import FloatingLabels from "../../components/FloatingLabels";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useTurnBasedGame } from "../../engine/useTurnBasedGame";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useShake } from "../../hooks/useShake";
 import { useStableCallback } from "../../hooks/useStableCallback";
@@ -53,8 +53,6 @@ const Playfield = (props) => {
   // The host, the track and the Next button follow the answer itself by a frame.
   const deferredG = useDeferredValue(G);
   const canAdvance = deferredG.response !== null;
-  // On the keypad, Next replaces Check under the same finger.
-  const guardStyle = useDoubleTapGuard(hasKeypad && isAnswered);
   useAnnouncement(formatAnnouncement(G));
 
   const submitResponse = (dispatchMove, response) => {
@@ -115,7 +113,7 @@ const Playfield = (props) => {
       {hasKeypad ? (
         <Keypad
           scale={controlsScale}
-          isDisabled={isAnswered}
+          isDisabled={canAdvance}
           onKeyPress={handleKeyPress}
         />
       ) : (
@@ -126,11 +124,12 @@ const Playfield = (props) => {
           onSelect={selectChoice}
         />
       )}
-      <View
-        collapsable={false}
+      {/* On the keypad, Next replaces Check under the same finger. */}
+      <DoubleTapGuard
+        value={hasKeypad && isAnswered}
         style={[
           styles.action,
-          guardStyle,
+
           {
             height: Math.min(ACTION_HEIGHT * controlsScale, MAX_ACTION_HEIGHT),
           },
@@ -151,7 +150,7 @@ const Playfield = (props) => {
             {formatGameMessage("prompt")}
           </Text>
         )}
-      </View>
+      </DoubleTapGuard>
     </View>
   );
 

@@ -1,4 +1,4 @@
-import { formatMessage } from "../../i18n";
+import { createScopedFormatter } from "../../i18n";
 
 import {
   countCorrect,
@@ -11,8 +11,7 @@ import { formatSigned } from "./sums";
 
 const MIN_CELEBRATED_RUN_LENGTH = 3;
 
-export const formatGameMessage = (key, values) =>
-  formatMessage(`games.trivia.${key}`, values);
+export const formatGameMessage = createScopedFormatter("games.trivia");
 
 const formatGoal = (results) => {
   const count = PASS_COUNT - countCorrect(results);

@@ -1,9 +1,10 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import GestureCell from "../../components/GestureCell";
 import { getColumn, getRow } from "../../engine/grid";
+import { formatCellPosition } from "../../engine/labels";
 import { formatMessage } from "../../i18n";
 
 import { GRID } from "./game";
@@ -13,10 +14,20 @@ import Occupant from "./Occupant";
 // The front of the mound hides the edge at which the occupant is clipped.
 const VISIBLE_HEIGHT_RATIO = 0.89;
 
-const Motion = ({ state, holeIndex, size, children }) => {
+const MovingOccupant = memo(function MovingOccupant({
+  state,
+  holeIndex,
+  size,
+  kind,
+  isHit,
+}) {
   const style = useAnimatedStyle(() => {
     const { depth, stretch } = getPose(state.get().holes[holeIndex]);
+    if (depth === 1) {
+      return { opacity: 0 };
+    }
     return {
+      opacity: 1,
       // The last term keeps the base still while the occupant stretches.
       transform: [
         { translateY: size * (depth * 0.9 + (1 - stretch) * 0.35) },
@@ -27,25 +38,29 @@ const Motion = ({ state, holeIndex, size, children }) => {
   });
   return (
     <Animated.View style={[{ width: size, height: size }, style]}>
-      {children}
+      <Occupant
+        kind={kind}
+        isHit={isHit}
+        variant={getRow(GRID, holeIndex) + getColumn(GRID, holeIndex)}
+      />
     </Animated.View>
   );
-};
+});
 
 /** Touches reach the garden's gesture; only a screen reader calls `onTap`. */
 const Hole = ({ state, metrics, holeIndex, kind, isHit, onTap }) => {
   const { holeSize } = metrics;
   const { x, y } = getHoleCenter(metrics, holeIndex);
-  const row = getRow(GRID, holeIndex);
-  const column = getColumn(GRID, holeIndex);
+  // The last occupant stays mounted under the ground, so that the next reuses its views.
+  const [lastKind, setLastKind] = useState(kind);
+  if (kind && kind !== lastKind) {
+    setLastKind(kind);
+  }
   const contentName = kind && isHit ? "hit" : (kind ?? "empty");
   return (
     <GestureCell
       label={formatMessage(`games.whackamole.holes.${contentName}`, {
-        position: formatMessage("common.cellPosition", {
-          row: row + 1,
-          column: column + 1,
-        }),
+        position: formatCellPosition(GRID, holeIndex),
       })}
       onActivate={() => onTap({ x, y })}
       style={[
@@ -58,10 +73,14 @@ const Hole = ({ state, metrics, holeIndex, kind, isHit, onTap }) => {
         },
       ]}
     >
-      {kind && (
-        <Motion state={state} holeIndex={holeIndex} size={holeSize}>
-          <Occupant kind={kind} isHit={isHit} variant={row + column} />
-        </Motion>
+      {lastKind && (
+        <MovingOccupant
+          state={state}
+          holeIndex={holeIndex}
+          size={holeSize}
+          kind={lastKind}
+          isHit={isHit}
+        />
       )}
     </GestureCell>
   );

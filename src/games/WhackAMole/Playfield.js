@@ -108,7 +108,8 @@ const Playfield = (props) => {
           state={state}
           secondsLeft={secondsLeft ?? rules.getSecondsLeft(initialState)}
           comboCount={comboCount ?? initialState.comboCount}
-          layout={layout}
+          height={layout.headerHeight}
+          isStacked={layout.hasSidePanel}
         />
       }
     >

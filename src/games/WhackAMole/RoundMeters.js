@@ -105,17 +105,13 @@ const ComboMeter = memo(function ComboMeter({ comboCount, height }) {
   );
 });
 
-const RoundMeters = ({ state, secondsLeft, comboCount, layout }) => (
-  <View style={[styles.meters, !layout.hasSidePanel && styles.row]}>
-    <View style={!layout.hasSidePanel && styles.half}>
-      <TimeMeter
-        state={state}
-        secondsLeft={secondsLeft}
-        height={layout.headerHeight}
-      />
+const RoundMeters = ({ state, secondsLeft, comboCount, height, isStacked }) => (
+  <View style={[styles.meters, !isStacked && styles.row]}>
+    <View style={!isStacked && styles.half}>
+      <TimeMeter state={state} secondsLeft={secondsLeft} height={height} />
     </View>
-    <View style={!layout.hasSidePanel && styles.half}>
-      <ComboMeter comboCount={comboCount} height={layout.headerHeight} />
+    <View style={!isStacked && styles.half}>
+      <ComboMeter comboCount={comboCount} height={height} />
     </View>
   </View>
 );
@@ -144,4 +140,4 @@ const styles = StyleSheet.create({
   bar: { flex: 1, transformOrigin: "left" },
 });
 
-export default RoundMeters;
+export default memo(RoundMeters);

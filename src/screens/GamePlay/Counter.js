@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Text from "../../components/Text";
@@ -42,4 +43,4 @@ const styles = StyleSheet.create({
   stacked: { alignItems: "flex-start" },
 });
 
-export default Counter;
+export default memo(Counter);

@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useSyncExternalStore } from "react";
+import { memo, useEffect, useReducer, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Button from "../../components/Button";
@@ -118,4 +118,4 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
 });
 
-export default ScoreBar;
+export default memo(ScoreBar);

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import Callout from "../../components/Callout";
+import { getActivationProps } from "../../components/GestureCell/activation";
 import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
@@ -13,8 +14,7 @@ const StartPrompt = ({ message, onStart }) => {
     <Callout
       accessible
       role="status"
-      accessibilityActions={[{ name: "activate" }]}
-      onAccessibilityAction={onStart}
+      {...getActivationProps(onStart)}
 
       style={styles.prompt}
     >

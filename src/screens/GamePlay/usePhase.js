@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 import { useAppStateChange } from "../../hooks/useAppStateChange";
 
@@ -23,8 +23,10 @@ export const usePhase = (game, session) => {
     return session.stopwatch.stop;
   }, [phase, session]);
 
-  const pauseGame = () =>
-    setPhase((current) => (current === "ended" ? current : "paused"));
+  const pauseGame = useCallback(
+    () => setPhase((current) => (current === "ended" ? current : "paused")),
+    []
+  );
 
   useAppStateChange((isActive) => {
     if (!isActive) {

@@ -1,7 +1,6 @@
 import Button from "../../components/Button";
 import EmblemCard from "../../components/EmblemCard";
 import Screen from "../../components/Screen";
-import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatMessage } from "../../i18n";
@@ -19,10 +18,11 @@ const Problem = ({ kind, onNewGame }) => {
   useAnnouncement(title);
   return (
     <Screen color={COLORS.purple}>
-      <EmblemCard title={title} expression={EXPRESSIONS[kind]}>
-        <Text size={17} isSecondary isCentered>
-          {formatMessage(`problems.${kind}.message`)}
-        </Text>
+      <EmblemCard
+        title={title}
+        message={formatMessage(`problems.${kind}.message`)}
+        expression={EXPRESSIONS[kind]}
+      >
         {onNewGame && (
           <Button
             label={formatMessage("problems.newGame")}

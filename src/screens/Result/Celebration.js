@@ -33,6 +33,7 @@ const Celebration = ({ score, onFinish }) => {
       testID="celebration"
       role="button"
       aria-label={formatMessage("result.skipCelebration")}
+      android_disableSound
       onPress={onFinish}
       style={styles.layer}
     >

@@ -1,7 +1,7 @@
 import { COLORS } from "../../constants/colors";
 import { formatMessage, formatScore } from "../../i18n";
 
-const RESULT_LOOKS = {
+const RESULT_APPEARANCES = {
   win: { expression: "cheering", emblemColor: COLORS.green },
   done: { expression: "happy", emblemColor: COLORS.teal },
   draw: { expression: "curious", emblemColor: COLORS.purple },
@@ -17,10 +17,13 @@ export const getCardProps = (game, lastResult) => {
   if (session.mode !== "solo") {
     return winnerNumber
       ? {
-          ...RESULT_LOOKS.win,
+          ...RESULT_APPEARANCES.win,
           title: formatMessage("result.playerWins", { number: winnerNumber }),
         }
-      : { ...RESULT_LOOKS.draw, title: formatMessage("result.titles.draw") };
+      : {
+          ...RESULT_APPEARANCES.draw,
+          title: formatMessage("result.titles.draw"),
+        };
   }
   if (isRecord(lastResult)) {
     return {
@@ -33,7 +36,7 @@ export const getCardProps = (game, lastResult) => {
   const hasFirstPoints =
     isNewBest && session.result === "lose" && session.score > 0;
   return {
-    ...RESULT_LOOKS[hasFirstPoints ? "done" : session.result],
+    ...RESULT_APPEARANCES[hasFirstPoints ? "done" : session.result],
     title: formatMessage(
       `result.titles.${isLevelComplete ? "levelComplete" : session.result}`
     ),

@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { createSample2048Save } from "../../../dev/sample2048Save";
-import { pressControl, relaunchApp, renderApp } from "../../support/renderApp";
+import {
+  activateControl,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from "../../support/renderApp";
 
 const renderSavedGame = () =>
   renderApp("/play/2048", {
@@ -9,7 +14,7 @@ const renderSavedGame = () =>
   });
 
 const moveAndUndo = async () => {
-  await pressControl("Right");
+  await activateControl("Right");
   await pressControl(/^Undo/);
 };
 
@@ -18,7 +23,7 @@ test("the fourth undo is not available", async () => {
   await moveAndUndo();
   await moveAndUndo();
   await moveAndUndo();
-  await pressControl("Right");
+  await activateControl("Right");
   expect(screen.getByLabelText("Undo (0)")).toBeDisabled();
 });
 
