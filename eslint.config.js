@@ -129,6 +129,12 @@ module.exports = defineConfig([
           message: "A phone throws on a string outside a Text.",
         },
         {
+          selector:
+            "Property[key.name='animationFillMode'][value.value='forwards']",
+          message:
+            'Use "both": without a backwards fill, Android shows the base style for a frame.',
+        },
+        {
           selector: "JSXOpeningElement > JSXIdentifier[name='Modal']",
           message:
             "Gestures do not reach a native modal on Android; pass a Dialog to Screen.",

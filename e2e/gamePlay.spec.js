@@ -92,3 +92,20 @@ test("with Reduce Motion a record still celebrates and reaches Result", async ({
   await expect(app.page.getByTestId("celebration")).toBeVisible();
   await expect(app.getButton("Play again")).toBeVisible();
 });
+
+test("with Reduce Motion nothing keeps moving on a playfield", async ({
+  app,
+}) => {
+  await app.page.emulateMedia({ reducedMotion: "reduce" });
+  await app.startGame("hangman");
+  await expect
+    .poll(() =>
+      app.page.evaluate(
+        () =>
+          document
+            .getAnimations()
+            .filter(({ playState }) => playState === "running").length
+      )
+    )
+    .toBe(0);
+});

@@ -15,8 +15,9 @@ const createRiseFrame = (progress, scale) => ({
   transform: [{ translateY: -RISE_DISTANCE * progress }, { scale }],
 });
 
+const START_FRAME = createRiseFrame(0, 0.6);
 const getRiseKeyframes = createReplayableKeyframes({
-  from: createRiseFrame(0, 0.6),
+  from: START_FRAME,
   "20%": createRiseFrame(0.15, 1),
   "75%": createRiseFrame(0.85, 1),
   to: createRiseFrame(1, 0),
@@ -28,10 +29,11 @@ const FloatingLabel = memo(function FloatingLabel({ x, y, text, color, id }) {
     <MotionView
       style={[
         styles.label,
+        START_FRAME,
         { left: x - LABEL_WIDTH / 2, top: y - 16, zIndex: id },
         {
           animationDuration: 900,
-          animationFillMode: "forwards",
+          animationFillMode: "both",
           animationName: getRiseKeyframes(Math.floor(id / MAX_LABEL_COUNT)),
           animationTimingFunction: "linear",
         },

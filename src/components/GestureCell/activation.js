@@ -16,4 +16,9 @@ export const getActivationProps = (onActivate, longPress) => ({
       ? longPress.onActivate()
       : onActivate(),
   onAccessibilityTap: () => onActivate(),
+  // Android sends a click only for a hardware keyboard's Enter.
+  ...(Platform.OS === "android" && {
+    focusable: true,
+    onClick: () => onActivate(),
+  }),
 });

@@ -12,7 +12,7 @@ const getKeyframes = createReplayableKeyframes({
 /** Returns a MotionView style that springs from `fromScale` to 1, again for each next `popIndex`. */
 export const getPopStyle = (fromScale, popIndex = 0) => ({
   animationDuration: POP_DURATION_MS,
-  animationFillMode: "forwards",
+  animationFillMode: "both",
   animationName: getKeyframes(popIndex),
   animationTimingFunction: OVERSHOOT_EASING,
   transform: [{ scale: fromScale }],

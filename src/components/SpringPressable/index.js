@@ -11,10 +11,12 @@ import { getPopStyle } from "../MotionView/pop";
 const AnimatedPressable = createCSSAnimatedComponent(Pressable);
 
 const PRESSED_SCALE = 0.94;
+// With a scale equal to PRESSED_SCALE, React would commit nothing for a second press.
+const RELEASED_SCALE = 0.95;
 
 const PRESS_STYLES = {
   pressed: { transform: [{ scale: PRESSED_SCALE }] },
-  released: getPopStyle(PRESSED_SCALE),
+  released: getPopStyle(RELEASED_SCALE),
 };
 
 /** A button that shrinks under the finger. A null `feedback` makes it silent. */

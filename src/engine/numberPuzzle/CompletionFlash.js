@@ -11,7 +11,7 @@ import { getCellOrigin, getOutlinePath, getStarPath } from "./geometry";
 
 const FADE_ANIMATION = {
   animationDuration: 900,
-  animationFillMode: "forwards",
+  animationFillMode: "both",
   animationName: css.keyframes({ to: { opacity: 0 } }),
   animationTimingFunction: "ease-in",
 };

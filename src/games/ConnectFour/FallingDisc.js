@@ -38,7 +38,7 @@ const FallingDisc = ({ cell, playerNumber, scale }) => {
   const size = DISC_SIZE * scale;
   const fallStyle = {
     animationDuration: getFallDurationMs(cell) / FALL_RATIO,
-    animationFillMode: "forwards",
+    animationFillMode: "both",
     animationName: FALL_KEYFRAMES,
     height: getFallDistance(cell) * scale,
     left: getCellPoint(cell).x * scale - size / 2,

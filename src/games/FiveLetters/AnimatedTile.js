@@ -13,7 +13,7 @@ const createFrame = (translateY, scaleY) => ({
 
 const createAnimation = (keyframes, animationDuration, easing) => ({
   animationDuration,
-  animationFillMode: "forwards",
+  animationFillMode: "both",
   animationName: css.keyframes(keyframes),
   animationTimingFunction: easing,
 });

@@ -10,13 +10,14 @@ import { SPRITE_SIZE } from "./geometry";
 const BURST_SIZE = 64;
 const BURST_ANIMATION = {
   animationDuration: 520,
-  animationFillMode: "forwards",
+  animationFillMode: "both",
   animationName: css.keyframes({
     from: { opacity: 1, transform: [{ scale: 0.5 }] },
     "45%": { opacity: 1, transform: [{ scale: 1.1 }] },
     to: { opacity: 0, transform: [{ scale: 1.2 }] },
   }),
   animationTimingFunction: "ease-out",
+  transform: [{ scale: 0.5 }],
 };
 const FLASH_PATH =
   "M0-15l4 8l9-4l-3 9l7 5l-9 2l1 10l-8-6l-7 7l-1-10l-9-2l8-5l-4-9l9 3z";

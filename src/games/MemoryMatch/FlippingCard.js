@@ -27,8 +27,11 @@ const createFlip = (edgeRatio, frontOpacity) => ({
   cardKeyframes: css.keyframes({ from: FLAT, [edgeRatio]: EDGE_ON, to: FLAT }),
   frontStyle: {
     animationDuration: edgeRatio * FLIP_DURATION_MS,
-    animationFillMode: "forwards",
-    animationName: css.keyframes({ to: { opacity: frontOpacity } }),
+    animationFillMode: "both",
+    animationName: css.keyframes({
+      from: { opacity: 1 - frontOpacity },
+      to: { opacity: frontOpacity },
+    }),
     animationTimingFunction: "step-end",
     opacity: 1 - frontOpacity,
   },

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { css, interpolate } from "react-native-reanimated";
+import { interpolate } from "react-native-reanimated";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
 import CatFace from "../../components/CatFace";
@@ -22,13 +22,9 @@ const GAUGE_TIMES_MS = [
     .reverse(),
   150,
 ];
-const NEEDLE_ANIMATION = {
-  animationDuration: 600,
-  animationName: css.keyframes({
-    from: { transform: [{ rotate: `${GAUGE_START_DEGREES}deg` }] },
-  }),
-  animationTimingFunction: OVERSHOOT_EASING,
-};
+const createRotation = (degrees) => ({
+  transform: [{ rotate: `${degrees}deg` }],
+});
 
 /** Formats the point at `degrees` clockwise from the top. */
 export const formatPolarPoint = (radius, degrees) => {
@@ -190,8 +186,11 @@ const Needle = ({ reactionMs }) => {
   );
   const degrees = GAUGE_START_DEGREES + SECTOR_DEGREES * sectorCount;
   const style = {
-    ...NEEDLE_ANIMATION,
-    transform: [{ rotate: `${degrees}deg` }],
+    ...createRotation(GAUGE_START_DEGREES),
+    animationDuration: 600,
+    animationFillMode: "both",
+    animationName: { to: createRotation(degrees) },
+    animationTimingFunction: OVERSHOOT_EASING,
   };
   return (
     <MotionView style={[StyleSheet.absoluteFill, style]}>

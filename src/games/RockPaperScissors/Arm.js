@@ -87,8 +87,7 @@ const Arm = ({
         style={[
           StyleSheet.absoluteFill,
           POSES[poseName],
-          POSE_TRANSITION,
-          isPumping && PUMP_ANIMATION,
+          isPumping ? PUMP_ANIMATION : POSE_TRANSITION,
         ]}
       >
         <View style={styles.hand}>

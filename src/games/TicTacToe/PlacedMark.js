@@ -27,6 +27,7 @@ const MOOD_ANIMATIONS = {
   },
   losing: {
     animationDuration: 300,
+    animationFillMode: "both",
     animationName: css.keyframes({ from: createFrame(1) }),
     animationTimingFunction: OVERSHOOT_EASING,
     ...createFrame(0.84),

@@ -9,16 +9,16 @@ const FocusedStoreProvider = ({ navigation, children }) => {
   const store = useStore();
   const focusedStore = useMemo(() => {
     const subscribe = (listener) => {
-      const removeStoreListener = store.subscribe(() => {
-        if (navigation.isFocused()) {
-          listener();
-        }
-      });
-      const removeFocusListener = navigation.addListener("focus", listener);
-      return () => {
-        removeStoreListener();
-        removeFocusListener();
-      };
+      const unsubscribers = [
+        store.subscribe(() => navigation.isFocused() && listener()),
+        navigation.addListener("focus", listener),
+        // A swipe back on iOS shows the screen before it has the focus.
+        navigation.addListener(
+          "transitionStart",
+          ({ data }) => !data.closing && listener()
+        ),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     };
     return { ...store, subscribe };
   }, [store, navigation]);
