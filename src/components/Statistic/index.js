@@ -1,27 +1,32 @@
 import { StyleSheet, View } from "react-native";
 
+import { useScreenSize } from "../../hooks/useScreenSize";
 import Icon from "../Icon";
 import Text from "../Text";
 
-const Statistic = ({ icon, value, caption }) => (
-  <View accessible style={styles.statistic}>
-    <Icon name={icon} size={28} />
-    <View style={styles.texts}>
-      <Text variant="display" size={21}>
-        {value}
-      </Text>
-      <Text size={13} isSecondary>
-        {caption}
-      </Text>
+const Statistic = ({ icon, value, caption }) => {
+  const { isCompact } = useScreenSize();
+  return (
+    <View accessible style={styles.statistic}>
+      <Icon name={icon} size={isCompact ? 22 : 28} />
+      <View style={styles.texts}>
+        <Text variant="display" size={isCompact ? 18 : 21}>
+          {value}
+        </Text>
+        <Text size={isCompact ? 12 : 13} isSecondary>
+          {caption}
+        </Text>
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   statistic: {
     alignItems: "center",
-    flex: 1,
     flexDirection: "row",
+    flexGrow: 1,
+    flexShrink: 1,
     gap: 7,
     justifyContent: "center",
   },

@@ -1,26 +1,39 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import CoachMessage, {
+  useCoachMessageHeight,
+} from "../../components/CoachMessage";
 import Icon from "../../components/Icon";
 import PlayerBadges, {
   PLAYER_BADGES_HEIGHT,
   PLAYER_EMBLEM_SIZE,
 } from "../../components/PlayerBadges";
 import PopIn from "../../components/PopIn";
-import StatusMessage, {
-  STATUS_MESSAGE_HEIGHT,
-} from "../../components/StatusMessage";
 import { listIndexes } from "../../engine/grid";
+import { useSizeClass } from "../../hooks/useSizeClass";
 import { useTheme } from "../../hooks/useTheme";
 import { createScopedFormatter, formatMessage } from "../../i18n";
 
 import { OwnerBadge } from "./CardFaces";
 import { countPairs, countRemainingPairs, isMismatchShown } from "./game";
 
-const MAX_STAR_SIZE = 30;
+const STAR_SIZES = { compact: 20, regular: 30, tablet: 46 };
+const GAP = 8;
 
-export const getHeaderHeight = (isSolo) =>
-  STATUS_MESSAGE_HEIGHT + (isSolo ? MAX_STAR_SIZE : PLAYER_BADGES_HEIGHT);
+export const useHeaderHeight = (isSolo) => {
+  const starSize = STAR_SIZES[useSizeClass()];
+  return (
+    useCoachMessageHeight() + GAP + (isSolo ? starSize : PLAYER_BADGES_HEIGHT)
+  );
+};
+
+const getExpression = (G) => {
+  if (G.faceUpIndexes.length > 0) {
+    return isMismatchShown(G) ? "surprised" : "curious";
+  }
+  return G.matchStreak > 0 ? "cheering" : "happy";
+};
 
 const formatGameMessage = createScopedFormatter("games.memorymatch");
 
@@ -56,7 +69,8 @@ const PairProgress = memo(function PairProgress({
   width,
 }) {
   const theme = useTheme();
-  const size = Math.min(MAX_STAR_SIZE, Math.floor(width / pairCount));
+  const height = STAR_SIZES[useSizeClass()];
+  const size = Math.min(height, Math.floor(width / pairCount));
   const dotStyle = {
     backgroundColor: theme.textSecondary,
     height: size * 0.34,
@@ -68,7 +82,7 @@ const PairProgress = memo(function PairProgress({
       accessible
       role="img"
       aria-label={formatGameMessage("progress", { foundCount, pairCount })}
-      style={styles.progress}
+      style={[styles.progress, { height }]}
     >
       {listIndexes(pairCount).map((index) => {
         if (index >= foundCount) {
@@ -86,7 +100,7 @@ const PairProgress = memo(function PairProgress({
 });
 
 const Header = ({ G, ctx, isSolo, width }) => (
-  <View>
+  <View style={styles.header}>
     {isSolo ? (
       <PairProgress
         foundCount={countPairs(G, 0)}
@@ -105,18 +119,21 @@ const Header = ({ G, ctx, isSolo, width }) => (
         }))}
       />
     )}
-    <StatusMessage message={getStatusMessage(G, ctx, isSolo)} />
+    <CoachMessage
+      message={getStatusMessage(G, ctx, isSolo)}
+      expression={getExpression(G)}
+    />
   </View>
 );
 
 const styles = StyleSheet.create({
+  header: { gap: GAP },
   progress: {
     alignItems: "center",
     flexDirection: "row",
-    height: MAX_STAR_SIZE,
     justifyContent: "center",
   },
-  dot: { borderRadius: MAX_STAR_SIZE, opacity: 0.45 },
+  dot: { borderRadius: 99, opacity: 0.45 },
 });
 
 export default Header;

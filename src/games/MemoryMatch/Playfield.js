@@ -12,7 +12,7 @@ import { formatMessage } from "../../i18n";
 
 import Board from "./Board";
 import { canFlip, createGame, isMismatchShown, LEVEL_ROWS } from "./game";
-import Header, { getHeaderHeight } from "./Header";
+import Header, { useHeaderHeight } from "./Header";
 import { getBoardAspectRatio, listSlots } from "./slots";
 
 const MISMATCH_DURATION_MS = 1300;
@@ -30,7 +30,7 @@ const Playfield = (props) => {
   const layout = getPlayfieldLayout(props.size, {
     // In portrait the board takes all the room, and its cards grow taller.
     aspectRatio: isLandscape ? getBoardAspectRatio(rowLengths) : undefined,
-    headerHeight: getHeaderHeight(isSolo),
+    headerHeight: useHeaderHeight(isSolo),
   });
   const slots = useMemo(
     () => listSlots(rowLengths, layout.boardWidth, layout.boardHeight),

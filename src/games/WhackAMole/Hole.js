@@ -1,5 +1,5 @@
 import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import GestureCell from "../../components/GestureCell";
@@ -51,7 +51,7 @@ const MovingOccupant = memo(function MovingOccupant({
 const Hole = ({ state, metrics, holeIndex, kind, isHit, onTap }) => {
   const { holeSize } = metrics;
   const { x, y } = getHoleCenter(metrics, holeIndex);
-  // The last occupant stays mounted under the ground, so that the next reuses its views.
+  // The last occupant stays mounted but hidden, so that the next reuses its views.
   const [lastKind, setLastKind] = useState(kind);
   if (kind && kind !== lastKind) {
     setLastKind(kind);
@@ -74,19 +74,22 @@ const Hole = ({ state, metrics, holeIndex, kind, isHit, onTap }) => {
       ]}
     >
       {lastKind && (
-        <MovingOccupant
-          state={state}
-          holeIndex={holeIndex}
-          size={holeSize}
-          kind={lastKind}
-          isHit={isHit}
-        />
+        <View style={!kind && styles.hidden}>
+          <MovingOccupant
+            state={state}
+            holeIndex={holeIndex}
+            size={holeSize}
+            kind={lastKind}
+            isHit={isHit}
+          />
+        </View>
       )}
     </GestureCell>
   );
 };
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   hole: { overflow: "hidden", pointerEvents: "box-only", position: "absolute" },
 });
 

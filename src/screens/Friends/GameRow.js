@@ -3,18 +3,20 @@ import { StyleSheet, View } from "react-native";
 
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { useTheme } from "../../hooks/useTheme";
 
 /** A game's artwork beside `title` and `caption`; `children` follow them. */
 const GameRow = ({ game, title, caption, style, children }) => {
   const theme = useTheme();
+  const { isCompact } = useScreenSize();
   return (
     <View style={[styles.row, { backgroundColor: theme.card }, style]}>
       <View style={styles.artwork}>
         <Image source={game.art} accessibilityLabel="" style={styles.image} />
       </View>
       <View style={styles.texts}>
-        <Text variant="display" size={19}>
+        <Text variant="display" size={isCompact ? 16 : 19}>
           {title}
         </Text>
         <Text size={14} isSecondary>

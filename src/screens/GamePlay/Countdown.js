@@ -10,7 +10,7 @@ import { usePausableTimeout } from "../../hooks/usePausableTimeout";
 
 const START_COUNT = 3;
 const BEAT_MS = 700;
-const DIAMETER = 104;
+const DIAMETER = 84;
 
 const Countdown = ({ onComplete }) => {
   const playFeedback = useFeedback();
@@ -26,7 +26,7 @@ const Countdown = ({ onComplete }) => {
   );
   return (
     <Callout key={count} testID="countdown" style={styles.disc}>
-      <Text variant="display" size={64} color={COLORS.textPrimary}>
+      <Text variant="display" size={54} color={COLORS.textPrimary}>
         {count}
       </Text>
     </Callout>
@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     borderRadius: DIAMETER / 2,
     height: DIAMETER,
     justifyContent: "center",
+    // The player needs to see the position that is about to resume.
+    opacity: 0.7,
     width: DIAMETER,
   },
 });

@@ -6,9 +6,13 @@ import Icon from "../../components/Icon";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useSizeClass } from "../../hooks/useSizeClass";
+
+const FONT_SIZES = { compact: 16, regular: 19, tablet: 30 };
 
 /** Touches pass through to the playfield; only a screen reader activates the prompt itself. */
 const StartPrompt = ({ message, onStart }) => {
+  const fontSize = FONT_SIZES[useSizeClass()];
   useAnnouncement(message);
   return (
     <Callout
@@ -16,12 +20,19 @@ const StartPrompt = ({ message, onStart }) => {
       role="status"
       {...getActivationProps(onStart)}
 
-      style={styles.prompt}
+      style={[
+        styles.prompt,
+        {
+          maxWidth: fontSize * 14,
+          paddingHorizontal: fontSize * 0.8,
+          paddingVertical: fontSize * 0.45,
+        },
+      ]}
     >
-      <Icon name="play" />
+      <Icon name="play" size={fontSize * 1.15} />
       <Text
         variant="display"
-        size={19}
+        size={fontSize}
         color={COLORS.textPrimary}
         style={styles.message}
       >
@@ -36,9 +47,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flexDirection: "row",
     gap: 8,
-    maxWidth: 270,
-    paddingHorizontal: 16,
-    paddingVertical: 11,
   },
   message: { flexShrink: 1 },
 });

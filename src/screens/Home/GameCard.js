@@ -9,6 +9,7 @@ import SpringPressable from "../../components/SpringPressable";
 import Text from "../../components/Text";
 import { COLORS } from "../../constants/colors";
 import { OUTLINE_WIDTH } from "../../constants/theme";
+import { useScreenSize } from "../../hooks/useScreenSize";
 import { useTheme } from "../../hooks/useTheme";
 import { formatMessage, formatScore } from "../../i18n";
 import { selectLatestBestScore } from "../../store/bestScores";
@@ -25,6 +26,7 @@ const formatBest = (game, { value, level }) => {
 
 const GameCard = ({ game }) => {
   const theme = useTheme();
+  const { isCompact } = useScreenSize();
   const best = useSelector((state) => selectLatestBestScore(state, game.id));
   const canContinue = useSelector((state) =>
     Boolean(selectSavedGame(state, game.id))
@@ -60,7 +62,7 @@ const GameCard = ({ game }) => {
         </View>
       )}
       <View style={styles.texts}>
-        <Text variant="display" size={17}>
+        <Text variant="display" size={isCompact ? 15 : 17}>
           {game.title}
         </Text>
         <View style={styles.caption}>
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 6,
   },
-  texts: { gap: 2, paddingBottom: 9, paddingHorizontal: 9, paddingTop: 7 },
+  texts: { gap: 2, paddingBottom: 9, paddingHorizontal: 8, paddingTop: 7 },
   caption: { alignItems: "center", flexDirection: "row", gap: 4 },
   captionText: { flexShrink: 1 },
 });

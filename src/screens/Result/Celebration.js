@@ -50,10 +50,20 @@ const Celebration = ({ score, onFinish }) => {
       )}
       <PopIn fromScale={0.1} style={styles.content}>
         <Mascot expression="cheering" hasCrown size={isTablet ? 300 : 190} />
-        <Text variant="heading" size={40} color={COLORS.yellow} isCentered>
+        <Text
+          variant="heading"
+          size={isTablet ? 64 : 40}
+          color={COLORS.yellow}
+          isCentered
+        >
           {formatMessage("result.titles.record")}
         </Text>
-        <Text variant="display" size={64} color={COLORS.white} isCentered>
+        <Text
+          variant="display"
+          size={isTablet ? 104 : 64}
+          color={COLORS.white}
+          isCentered
+        >
           {score}
         </Text>
       </PopIn>
