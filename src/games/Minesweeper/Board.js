@@ -23,15 +23,14 @@ const PADDING = 4;
 const FRAME_WIDTH = 2 * (PADDING + OUTLINE_WIDTH);
 const REVEALED_KINDS = ["mine", "sleepingMine", "wrongFlag"];
 
-/** The mines of a finished game appear in a ripple from `lastDigCell`. */
+/** The mines of a finished game appear in a ripple from `lastDig.cell`. */
 const Board = ({
   board,
   result,
   marks,
   tool,
-  lastDigCell,
+  lastDig,
   layout,
-  rippleRef,
   onTap,
   onHold,
 }) => {
@@ -70,7 +69,7 @@ const Board = ({
         cell={cell}
         delayMs={
           REVEALED_KINDS.includes(kind)
-            ? getRippleDelay(board, lastDigCell, cell)
+            ? getRippleDelay(board, lastDig.cell, cell)
             : 0
         }
         {...geometry}
@@ -95,7 +94,13 @@ const Board = ({
         <View collapsable={false} style={{ backgroundColor: groundColor }}>
           <View aria-hidden style={styles.drawing}>
             <Lawn board={board} kinds={kinds} cellSize={cellSize} />
-            <Ripple ref={rippleRef} rowCount={rowCount} {...geometry} />
+            {lastDig.openedCells.length > 0 && (
+              <Ripple
+                key={lastDig.openedCells[0]}
+                dig={lastDig}
+                {...geometry}
+              />
+            )}
             {kinds.map(renderPiece)}
             {Object.entries(marks).map(renderMark)}
             <Animated.View

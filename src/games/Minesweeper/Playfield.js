@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
@@ -68,8 +68,7 @@ const Playfield = (props) => {
   const [tool, setTool] = useState("dig");
   const [hint, setHint] = useState(null);
   const [refusal, setRefusal] = useState(null);
-  const [lastDigCell, setLastDigCell] = useState(0);
-  const rippleRef = useRef(null);
+  const [lastDig, setLastDig] = useState({ cell: 0, openedCells: [] });
 
   const layout = getPlayfieldLayout(props.size, {
     aspectRatio: G.columnCount / G.rowCount,
@@ -105,8 +104,7 @@ const Playfield = (props) => {
         next.G.values[openedCell] !== MINE
     );
     const nextResult = next.ctx.gameover?.result;
-    setLastDigCell(cell);
-    rippleRef.current.startRipple(cell, openedCells);
+    setLastDig({ cell, openedCells });
     playFeedback(getDigFeedback(openedCells.length, nextResult));
     if (nextResult === "lose") {
       startShake();
@@ -204,8 +202,7 @@ const Playfield = (props) => {
           result={revealedResult}
           marks={shownHint ? getHintMarks(shownHint) : {}}
           tool={tool}
-          lastDigCell={lastDigCell}
-          rippleRef={rippleRef}
+          lastDig={lastDig}
           layout={layout}
           onTap={handleTap}
           onHold={handleHold}

@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle } from "react";
+import { memo, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   Easing,
@@ -41,35 +41,45 @@ const getCoverPath = (x, y, size) => {
   );
 };
 
+/** Returns the smallest box, in cell widths, that holds `covers` and their hop. */
+const getBounds = (covers) => {
+  const xs = covers.map(({ x }) => x);
+  const ys = covers.map(({ y }) => y);
+  const left = Math.min(...xs) - 0.5;
+  const top = Math.min(...ys) - 0.5 - HOP_HEIGHT;
+  return {
+    left,
+    top,
+    width: Math.max(...xs) + 0.5 - left,
+    height: Math.max(...ys) + 0.5 - top,
+  };
+};
+
 /**
- * `ref.current.startRipple(originCell, openedCells)` tosses up the covers of
- * `openedCells`. They share one path, so any opening costs one animated node.
+ * Tosses up the covers of `dig.openedCells` on mount. They share one path, so any opening
+ * costs one animated node. Android redraws the whole Svg each frame, so it is no larger than they need.
  */
-const Ripple = ({ ref, columnCount, rowCount, cellSize }) => {
+const Ripple = ({ dig, columnCount, cellSize }) => {
   const { coverColors } = getPalette(useTheme());
-  const covers = useSharedValue([]);
+  const [covers] = useState(() =>
+    dig.openedCells.map((cell) => ({
+      ...getCellCenter({ columnCount }, cell),
+      delayMs: getRippleDelay({ columnCount }, dig.cell, cell),
+    }))
+  );
+  const { left, top, width, height } = getBounds(covers);
   const elapsedMs = useSharedValue(0);
 
-  useImperativeHandle(ref, () => ({
-    startRipple: (originCell, openedCells) => {
-      const grid = { columnCount };
-      const nextCovers = openedCells.map((cell) => ({
-        ...getCellCenter(grid, cell),
-        delayMs: getRippleDelay(grid, originCell, cell),
-      }));
-      const duration =
-        Math.max(0, ...nextCovers.map(({ delayMs }) => delayMs)) +
-        SHRINK_DURATION_MS;
-      elapsedMs.set(0);
-      covers.set(nextCovers);
-      elapsedMs.set(withTiming(duration, { duration, easing: Easing.linear }));
-    },
-  }));
+  useEffect(() => {
+    const duration =
+      Math.max(...covers.map(({ delayMs }) => delayMs)) + SHRINK_DURATION_MS;
+    elapsedMs.set(withTiming(duration, { duration, easing: Easing.linear }));
+  }, [covers, elapsedMs]);
 
   const pathProps = useAnimatedProps(() => {
     const timeMs = elapsedMs.get();
     let d = "M0 0";
-    for (const { x, y, delayMs } of covers.get()) {
+    for (const { x, y, delayMs } of covers) {
       const progress = Math.max(0, (timeMs - delayMs) / SHRINK_DURATION_MS);
       const scale = 1 - progress ** 2;
       if (scale > MIN_VISIBLE_SCALE) {
@@ -82,10 +92,10 @@ const Ripple = ({ ref, columnCount, rowCount, cellSize }) => {
 
   return (
     <Svg
-      width={columnCount * cellSize}
-      height={rowCount * cellSize}
-      viewBox={`0 0 ${columnCount} ${rowCount}`}
-      style={styles.layer}
+      width={width * cellSize}
+      height={height * cellSize}
+      viewBox={`${left} ${top} ${width} ${height}`}
+      style={[styles.layer, { left: left * cellSize, top: top * cellSize }]}
     >
       <AnimatedPath
         animatedProps={pathProps}
