@@ -1,8 +1,19 @@
 import { useEffect, useState } from "react";
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
 
 import { useRenderError } from "../engine/useRenderError";
 
 const loadedModules = new Map();
+
+/** Evaluates the parts of Reanimated that only playfields use, by reading an export of each. */
+export const preloadReanimated = () => [
+  Animated.View,
+  useAnimatedStyle,
+  withTiming,
+];
 
 export const preloadPlayfield = async (game) => {
   const playfieldModule =

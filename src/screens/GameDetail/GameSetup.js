@@ -10,7 +10,7 @@ import { formatMessage } from "../../i18n";
 import { selectLevelProgress } from "../../store/levelProgress";
 import { savedGameDiscarded, selectSavedOptions } from "../../store/savedGames";
 import { getPlayRoute, navigateBack } from "../navigation";
-import { preloadPlayfield } from "../playfieldModules";
+import { preloadPlayfield, preloadReanimated } from "../playfieldModules";
 
 import DetailLayout from "./DetailLayout";
 import GameSummary from "./GameSummary";
@@ -36,7 +36,9 @@ const GameSetup = ({ game }) => {
 
   useEffect(() => {
     // Game Play repeats a failed load and shows the error screen.
-    Promise.allSettled([import("../GamePlay"), preloadPlayfield(game)]);
+    Promise.allSettled([import("../GamePlay"), preloadPlayfield(game)]).then(
+      preloadReanimated
+    );
   }, [game]);
 
   const startGame = () => {
