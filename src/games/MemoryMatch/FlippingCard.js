@@ -40,29 +40,20 @@ const createFlip = (edgeRatio, frontOpacity) => ({
 const FLIP_UP = createFlip(0.35, 1);
 const FLIP_DOWN = createFlip(0.5, 0);
 
-const Front = memo(function Front({ isFaceUp, pictureId, width, children }) {
-  const { frontStyle } = isFaceUp ? FLIP_UP : FLIP_DOWN;
-  return (
-    <MotionView style={[StyleSheet.absoluteFill, frontStyle]}>
-      <CardFront pictureId={pictureId} width={width} />
-      {children}
-    </MotionView>
-  );
-});
-
 /** Turns over on mount and whenever `isFaceUp` changes, and pulses once it `isMatched`. */
 const FlippingCard = ({
   isFaceUp,
   isMatched,
   width,
   height,
-  ...frontProps
+  pictureId,
+  children,
 }) => {
   const boxes = useMemo(
     () => [{ left: 0, top: 0, width, height, padding: 0 }],
     [width, height]
   );
-  const { cardKeyframes } = isFaceUp ? FLIP_UP : FLIP_DOWN;
+  const { cardKeyframes, frontStyle } = isFaceUp ? FLIP_UP : FLIP_DOWN;
   const flipStyle = {
     animationDelay: [0, FLIP_DURATION_MS],
     animationDuration: [FLIP_DURATION_MS, PULSE_DURATION_MS],
@@ -72,9 +63,12 @@ const FlippingCard = ({
   return (
     <MotionView style={[styles.card, flipStyle]}>
       <CardBacks boxes={boxes} width={width} height={height} />
-      <Deferred isMountDeferred>
-        <Front isFaceUp={isFaceUp} width={width} {...frontProps} />
-      </Deferred>
+      <MotionView style={[StyleSheet.absoluteFill, frontStyle]}>
+        <Deferred isMountDeferred>
+          <CardFront pictureId={pictureId} width={width} />
+          {children}
+        </Deferred>
+      </MotionView>
     </MotionView>
   );
 };
