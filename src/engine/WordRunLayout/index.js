@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import Deferred from "../../components/Deferred";
 import DoubleTapGuard from "../../components/DoubleTapGuard";
 import FinishButton from "../../components/FinishButton";
 import Text from "../../components/Text";
@@ -69,7 +70,7 @@ const WordRunLayout = ({
 
   // The keyboard stays mounted, so that the next word appears without delay.
   const controls = (
-    <>
+    <Deferred isMountDeferred>
       <View style={hasRoundCard && styles.hidden}>{legend}</View>
       <DoubleTapGuard value={G.wordNumber}>
         <Keyboard
@@ -87,7 +88,7 @@ const WordRunLayout = ({
           onNextWord={startNextWord}
         />
       )}
-    </>
+    </Deferred>
   );
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import Deferred from "../../components/Deferred";
 import { getPlayfieldLayout } from "../../engine/layout";
 import PlayfieldLayout from "../../engine/PlayfieldLayout";
 import { useSwipeGesture } from "../../engine/useSwipeGesture";
@@ -119,16 +120,18 @@ const Playfield = (props) => {
         />
       }
       controls={
-        <Controls
-          height={layout.controlsHeight}
-          buttonSize={buttonSize}
-          remainingUndoCount={remainingUndoCount}
-          canUndo={canUndo && remainingUndoCount > 0}
-          canFinish={G.score > 0 && !ctx.gameover}
-          onSlide={slideBoard}
-          onUndo={undo}
-          onFinish={moves.finish}
-        />
+        <Deferred isMountDeferred>
+          <Controls
+            height={layout.controlsHeight}
+            buttonSize={buttonSize}
+            remainingUndoCount={remainingUndoCount}
+            canUndo={canUndo && remainingUndoCount > 0}
+            canFinish={G.score > 0 && !ctx.gameover}
+            onSlide={slideBoard}
+            onUndo={undo}
+            onFinish={moves.finish}
+          />
+        </Deferred>
       }
       gesture={swipeGesture}
     >
