@@ -5,12 +5,16 @@ import { Provider, useSelector } from "react-redux";
 
 import FocusedStoreProvider from "../../src/screens/RootLayout/FocusedStoreProvider";
 
-const Count = () => <Text testID="count">{useSelector((count) => count)}</Text>;
+const Count = () => (
+  <Text testID="count">{useSelector((state) => state.count)}</Text>
+);
 
 /** Renders a screen, increments the store from 0 to 1, and returns the navigation listeners. */
 const renderAndIncrement = (isFocused) => {
   const store = configureStore({
-    reducer: (count = 0, { type }) => count + Number(type === "increment"),
+    reducer: {
+      count: (count = 0, { type }) => count + Number(type === "increment"),
+    },
   });
   const listeners = {};
   const navigation = {
